@@ -1,0 +1,20 @@
+export const common = {
+  tabs: { Home: 'Home', News: 'News', Live: 'Live', Events: 'Events', Radio: 'Radio' },
+  all: 'All',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  loading: 'Loading',
+  retry: 'Retry',
+  share: 'Share',
+  undo: 'Undo',
+  linkFailed: 'This link couldn’t be opened.',
+  shareFailed: 'Sharing didn’t work. Please try again.',
+  notFound: {
+    title: 'We can’t find that page',
+    message: 'The link may be incomplete, or it may need a newer version of Fanari.',
+    action: 'Go to Home',
+  },
+} as const;
