@@ -1,1 +1,12 @@
-export const time = {} as const;
+export const time = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  now: 'Now',
+  justNow: 'Just now',
+  minutes_one: '{{count}} min',
+  minutes_other: '{{count}} min',
+  hours_one: '{{count}} h',
+  hours_other: '{{count}} h',
+  ago: '{{duration}} ago',
+} as const;

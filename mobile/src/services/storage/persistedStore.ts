@@ -1,0 +1,67 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { persist, type PersistStorage } from 'zustand/middleware';
+
+import { defineStorageItem, type StorageItem, type StorageItemDefinition } from './storageItem';
+
+interface StoreLifecycle {
+  hydrate(): Promise<void> | void;
+  reset(): void;
+}
+
+interface PersistedStoreDefinition<State> extends StorageItemDefinition<State> {
+  initialState: NoInfer<State>;
+}
+
+const storeLifecycles: StoreLifecycle[] = [];
+const writeFailureListeners = new Set<() => void>();
+
+/** Includes a store with its own storage layout in `hydrateStores` and `resetStores`. */
+export function registerStore(lifecycle: StoreLifecycle): void {
+  storeLifecycles.push(lifecycle);
+}
+
+export async function hydrateStores(): Promise<void> {
+  await Promise.all(storeLifecycles.map(async (lifecycle) => lifecycle.hydrate()));
+}
+
+export function resetStores(): void {
+  storeLifecycles.forEach((lifecycle) => lifecycle.reset());
+}
+
+export function subscribeToWriteFailures(listener: () => void): () => void {
+  writeFailureListeners.add(listener);
+  return () => writeFailureListeners.delete(listener);
+}
+
+function reportWriteFailure(): void {
+  writeFailureListeners.forEach((listener) => listener());
+}
+
+function createPersistStorage<State>(item: StorageItem<State>): PersistStorage<State> {
+  return {
+    async getItem() {
+      const state = await item.read();
+      return state === undefined ? null : { state };
+    },
+    setItem: (_key, { state }) => item.write(state).catch(reportWriteFailure),
+    removeItem: () => item.remove(),
+  };
+}
+
+/** Creates a zustand store of plain data that writes every change to its storage key. */
+export function createPersistedStore<State extends object>({
+  initialState,
+  ...definition
+}: PersistedStoreDefinition<State>): UseBoundStore<StoreApi<State>> {
+  const useStore = create<State>()(
+    persist(() => initialState, {
+      name: definition.key,
+      storage: createPersistStorage(defineStorageItem(definition)),
+    }),
+  );
+  registerStore({
+    hydrate: () => useStore.persist.rehydrate(),
+    reset: () => useStore.setState(initialState, true),
+  });
+  return useStore;
+}

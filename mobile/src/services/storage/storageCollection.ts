@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { defineStorageItem, type StorageFormat, type StorageItem } from './storageItem';
+
+interface StorageCollectionDefinition<Value> extends StorageFormat<Value> {
+  keyPrefix: string;
+}
+
+export interface StorageCollection<Value> {
+  /** Resolves with every valid value, in no particular order. */
+  readAll(): Promise<Value[]>;
+  write(id: string, value: Value): Promise<void>;
+  remove(id: string): Promise<void>;
+  /** Removes every other key of the collection, whether or not its value is valid. */
+  removeAllExcept(retainedIds: string[]): Promise<void>;
+}
+
+/**
+ * Stores each value under its own key. Android cannot read a value above 2 MB, and a corrupt
+ * value or a failed write then affects one record only.
+ */
+export function defineStorageCollection<Value>({
+  keyPrefix,
+  ...format
+}: StorageCollectionDefinition<Value>): StorageCollection<Value> {
+  function getItem(id: string): StorageItem<Value> {
+    return defineStorageItem({ key: keyPrefix + id, ...format });
+  }
+
+  async function listIds(): Promise<string[]> {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(keyPrefix))
+      .map((key) => key.slice(keyPrefix.length));
+  }
+
+  return {
+    async readAll() {
+      const ids = await listIds().catch(() => []);
+      const values = await Promise.all(ids.map((id) => getItem(id).read()));
+      return values.filter((value) => value !== undefined);
+    },
+    write: (id, value) => getItem(id).write(value),
+    remove: (id) => getItem(id).remove(),
+    async removeAllExcept(retainedIds) {
+      const ids = (await listIds()).filter((id) => !retainedIds.includes(id));
+      await Promise.all(ids.map((id) => getItem(id).remove()));
+    },
+  };
+}
