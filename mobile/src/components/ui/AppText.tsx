@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { FONT_FAMILIES, type FontWeight } from '../../theme/fonts';
+import { TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  /** Gives every digit the same width, for times and counters. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'foreground',
+  weight,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const { weight: defaultWeight, maxScale, ...metrics } = TEXT_VARIANTS[variant];
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        { ...metrics, color: colors[color], fontFamily: FONT_FAMILIES[weight ?? defaultWeight] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TONES, type Tone } from '../../theme/tones';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { TextButton } from './TextButton';
+import type { Action } from './types';
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+  className?: string;
+  /** Content below the text, such as a button. */
+  children?: ReactNode;
+}
+
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'warning',
+  action,
+  className = '',
+  children,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, content } = TONES[tone];
+
+  return (
+    <View
+      aria-live="polite"
+      className={`gap-3 ${message ? 'rounded-3xl p-4' : 'rounded-2xl px-3.5'} ${className}`}
+      style={{ backgroundColor: colors[fill] }}
+    >
+      <View className={`flex-row gap-2.5 ${message ? 'items-start' : 'min-h-11 items-center'}`}>
+        <Icon name={icon} size={20} color={content} />
+        <View className={`flex-1 ${message ? '' : 'py-2'}`}>
+          <AppText variant={message ? 'smallTitle' : 'caption'} weight="semibold" color={content}>
+            {title}
+          </AppText>
+          {message ? (
+            <AppText variant="caption" color={content}>
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {action && <TextButton color={content} {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}

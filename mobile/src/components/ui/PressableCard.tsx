@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { CARD_CLASSES, type CardRadius } from './Card';
+import { PressableScale, type PressableScaleProps } from './PressableScale';
+
+interface PressableCardProps extends PressableScaleProps {
+  radius?: CardRadius;
+}
+
+export function PressableCard({
+  radius = 'main',
+  className = '',
+  ...pressableProps
+}: PressableCardProps): ReactElement {
+  return <PressableScale className={`${CARD_CLASSES[radius]} ${className}`} {...pressableProps} />;
+}

@@ -1,0 +1,56 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Icon, type IconName } from './Icon';
+
+const FADE_DURATION_MS = 300;
+
+interface RemoteImageProps extends Pick<ViewProps, 'className' | 'style' | 'aria-label'> {
+  url: string | null | undefined;
+  /** Shown when `url` is missing or fails to load. */
+  fallbackIcon?: IconName;
+  /** Replaces `fallbackIcon`. */
+  fallback?: ReactNode;
+  children?: ReactNode;
+}
+
+export function RemoteImage({
+  url,
+  fallbackIcon = 'image-outline',
+  fallback,
+  className = '',
+  style,
+  'aria-label': label = '',
+  children,
+}: RemoteImageProps): ReactElement {
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <View className={`overflow-hidden bg-muted ${className}`} style={style}>
+      {url && url !== failedUrl ? (
+        <Image
+          source={url}
+          recyclingKey={url}
+          accessible={label !== ''}
+          accessibilityLabel={label}
+          transition={isMotionReduced ? 0 : FADE_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUrl(url)}
+        />
+      ) : (
+        (fallback ?? (
+          <View
+            testID="image-fallback"
+            className="absolute inset-0 items-center justify-center opacity-50"
+          >
+            <Icon name={fallbackIcon} size={30} color="secondary" />
+          </View>
+        ))
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Label, type LabelProps } from './Label';
+
+export function SectionLabel({ className = '', ...labelProps }: LabelProps): ReactElement {
+  return <Label role="heading" className={`pt-2 ${className}`} {...labelProps} />;
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { AppText } from './AppText';
+import type { Action } from './types';
+
+interface TextButtonProps extends Action {
+  color?: ColorName;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  color = 'primaryText',
+}: TextButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
+      onPress={() => onPress()}
+    >
+      <AppText variant="caption" weight="semibold" color={color}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
