@@ -1,0 +1,42 @@
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+
+from fanari.content.content_row import get_visible_row
+from fanari.content.freshness import set_freshness_header
+from fanari.content.quakes.models import QuakeRow
+from fanari.content.quakes.queries import find_quakes
+from fanari.content.quakes.schemas import Quake
+from fanari.content.record import RecordId
+from fanari.content.record_type import RecordType
+from fanari.core.clock import CurrentTime
+from fanari.core.database import open_session
+from fanari.core.errors import describe_errors
+from fanari.core.schemas import UtcDateTime
+
+DEFAULT_PERIOD = timedelta(days=30)
+
+router = APIRouter(tags=["quakes"])
+
+
+@router.get("/quakes")
+def list_quakes(
+    response: Response,
+    now: CurrentTime,
+    since: UtcDateTime | None = None,
+    min_magnitude: Annotated[float | None, Query(alias="minMag", ge=-3, le=10)] = None,
+    limit: Annotated[int | None, Query(ge=1, le=100_000)] = None,
+) -> list[Quake]:
+    """Earthquakes from `since` (default: 30 days ago), newest first."""
+    with open_session() as session:
+        set_freshness_header(response, session, RecordType.QUAKES)
+        return find_quakes(
+            session, since=since or now - DEFAULT_PERIOD, min_magnitude=min_magnitude, limit=limit
+        )
+
+
+@router.get("/quakes/{quake_id}", responses=describe_errors(404))
+def get_quake(quake_id: RecordId) -> Quake:
+    with open_session() as session:
+        return Quake.model_validate(get_visible_row(session, QuakeRow, quake_id))

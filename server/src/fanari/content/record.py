@@ -1,0 +1,31 @@
+from abc import abstractmethod
+from typing import Annotated
+
+from pydantic import StringConstraints
+
+from fanari.core.schemas import ApiModel
+
+RECORD_ID_PATTERN = r"^[A-Za-z0-9_-][A-Za-z0-9._-]{0,127}$"
+SINGLETON_ID = "current"
+
+RecordId = Annotated[str, StringConstraints(pattern=RECORD_ID_PATTERN)]
+
+
+class Record(ApiModel):
+    """Published content. Each field has a column of the same name in the type's table."""
+
+    @abstractmethod
+    def get_row_id(self) -> str:
+        """Return the primary key of the row that stores this record."""
+
+
+class IdentifiedRecord(Record):
+    id: RecordId
+
+    def get_row_id(self) -> str:
+        return self.id
+
+
+class SingletonRecord(Record):
+    def get_row_id(self) -> str:
+        return SINGLETON_ID

@@ -1,0 +1,18 @@
+from datetime import timedelta
+
+from fanari.content.articles.ranking import refresh_article_ranking
+from fanari.content.record_type import RecordType
+from fanari.core.change_events import publish_change_after_commit
+from fanari.core.clock import get_current_time
+from fanari.core.database import open_session
+from fanari.core.task_queue import celery_app, schedule_periodic_task
+
+
+@celery_app.task
+def expire_article_priorities() -> None:
+    with open_session() as session:
+        if refresh_article_ranking(session, now=get_current_time()):
+            publish_change_after_commit(session, RecordType.ARTICLES)
+
+
+schedule_periodic_task(expire_article_priorities.s(), timedelta(minutes=1))

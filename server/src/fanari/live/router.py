@@ -1,0 +1,43 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+
+from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect
+
+from fanari.core.change_events import listen_for_changes
+from fanari.live.broadcaster import Broadcaster, Subscriber
+
+
+@asynccontextmanager
+async def run_broadcaster(_app: FastAPI) -> AsyncIterator[dict[str, Broadcaster]]:
+    broadcaster = Broadcaster()
+    async with asyncio.TaskGroup() as tasks:
+        listener = tasks.create_task(listen_for_changes(broadcaster.broadcast_change))
+        yield {"broadcaster": broadcaster}
+        listener.cancel()
+
+
+router = APIRouter(lifespan=run_broadcaster)
+
+
+@router.websocket("/live")
+async def stream_changes(websocket: WebSocket) -> None:
+    broadcaster: Broadcaster = websocket.state.broadcaster
+    with broadcaster.register_subscriber() as subscriber:
+        await websocket.accept()
+        async with asyncio.TaskGroup() as tasks:
+            sender = tasks.create_task(send_changes(websocket, subscriber))
+            await wait_for_disconnect(websocket)
+            sender.cancel()
+
+
+async def send_changes(websocket: WebSocket, subscriber: Subscriber) -> None:
+    with suppress(WebSocketDisconnect):
+        while True:
+            for record_type in await subscriber.wait_for_changes():
+                await websocket.send_json({"type": record_type})
+
+
+async def wait_for_disconnect(websocket: WebSocket) -> None:
+    while (await websocket.receive())["type"] != "websocket.disconnect":
+        pass

@@ -1,0 +1,184 @@
+"""Valid records with overridable fields, and a way to store them without the write path."""
+
+from datetime import UTC, date, datetime, timedelta
+
+from fanari.content.articles.schemas import Article
+from fanari.content.beaches.schemas import Beach, BeachRank
+from fanari.content.cameras.schemas import Camera
+from fanari.content.content_types import CONTENT_TYPES
+from fanari.content.daily.schemas import DailyInfo
+from fanari.content.events.schemas import Event
+from fanari.content.flights.schemas import Flight
+from fanari.content.podcasts.schemas import PodcastEpisode
+from fanari.content.quakes.schemas import Quake
+from fanari.content.radio.schemas import NowPlaying, RadioShow, RadioStation
+from fanari.content.vessels.schemas import CruiseCall, Yacht
+from fanari.content.weather.schemas import Weather
+from fanari.core.database import open_session
+
+# Tuesday, 10:14 island time.
+NOW = datetime(2027, 6, 29, 7, 14, tzinfo=UTC)
+TODAY = date(2027, 6, 29)
+
+MODELS_BY_SCHEMA = {content.schema: content.model for content in CONTENT_TYPES.values()}
+
+
+def insert_records(*records, **column_values):
+    with open_session() as session:
+        for record in records:
+            values = record.model_dump() | {"id": record.get_row_id(), "content_hash": ""}
+            session.add(MODELS_BY_SCHEMA[type(record)](**values | column_values))
+
+
+def build_article(**overrides):
+    defaults = {
+        "id": "a1",
+        "title": "Waterfront reopens",
+        "excerpt": "After two years of works.",
+        "body_html": "<p>The barriers came down at dawn.</p>",
+        "category": "Local",
+        "author": "News desk",
+        "published_at": NOW,
+        "priority": 0,
+        "url": "https://news.example.com/waterfront",
+    }
+    return Article(**defaults | overrides)
+
+
+def build_flight(**overrides):
+    defaults = {
+        "id": "f1",
+        "flight_no": "XY204",
+        "airline": "Aero",
+        "origin": "Athens",
+        "scheduled_at": NOW,
+        "status": "scheduled",
+        "is_private_jet": False,
+    }
+    return Flight(**defaults | overrides)
+
+
+def build_quake(**overrides):
+    defaults = {
+        "id": "q1",
+        "magnitude": 3.4,
+        "lat": 38.02,
+        "lon": 20.18,
+        "depth_km": 12,
+        "place": "South-west of Lixouri",
+        "occurred_at": NOW,
+    }
+    return Quake(**defaults | overrides)
+
+
+def build_yacht(**overrides):
+    defaults = {
+        "id": "y1",
+        "name": "Halcyon Blue",
+        "length_m": 88,
+        "flag": "Malta",
+        "area": "Fiskardo",
+        "seen_at": NOW,
+    }
+    return Yacht(**defaults | overrides)
+
+
+def build_cruise_call(**overrides):
+    defaults = {
+        "id": "c1",
+        "ship": "Ionian Aurora",
+        "line": "Meridian Line",
+        "capacity": 2500,
+        "arrive_at": NOW + timedelta(hours=3),
+        "depart_at": NOW + timedelta(hours=12),
+    }
+    return CruiseCall(**defaults | overrides)
+
+
+def build_event(**overrides):
+    defaults = {
+        "id": "e1",
+        "title": "The Birds",
+        "category": "theatre",
+        "venue": "Kefalos Theatre",
+        "starts_at": NOW + timedelta(days=3),
+        "description": "A comedy.",
+        "created_at": NOW,
+    }
+    return Event(**defaults | overrides)
+
+
+def build_beach(**overrides):
+    defaults = {"id": "myrtos", "name": "Myrtos", "area": "Pylaros"}
+    return Beach(**defaults | overrides)
+
+
+def build_beach_rank(**overrides):
+    defaults = {
+        "date": TODAY,
+        "rank": 1,
+        "beach_id": "myrtos",
+        "name": "Myrtos",
+        "area": "Pylaros",
+        "reason": "Calm water",
+    }
+    return BeachRank(**defaults | overrides)
+
+
+def build_camera(**overrides):
+    defaults = {
+        "id": "port",
+        "name": "Argostoli port",
+        "stream_url": "https://cameras.example.com/port.m3u8",
+        "online": True,
+    }
+    return Camera(**defaults | overrides)
+
+
+def build_radio_station(**overrides):
+    defaults = {"name": "Fanari Radio", "stream_url": "https://radio.example.com/live"}
+    return RadioStation(**defaults | overrides)
+
+
+def build_radio_show(**overrides):
+    defaults = {
+        "id": "s1",
+        "title": "First Light",
+        "host": "News desk",
+        "day": 2,
+        "start": "07:00",
+        "end": "09:00",
+    }
+    return RadioShow(**defaults | overrides)
+
+
+def build_now_playing(**overrides):
+    defaults = {"title": "Harbour Waltz", "updated_at": NOW}
+    return NowPlaying(**defaults | overrides)
+
+
+def build_podcast_episode(**overrides):
+    defaults = {
+        "id": "p1",
+        "show_title": "Island Voices",
+        "title": "The summer of 1953",
+        "audio_url": "https://radio.example.com/1953.mp3",
+        "published_at": NOW,
+    }
+    return PodcastEpisode(**defaults | overrides)
+
+
+def build_daily_info(**overrides):
+    defaults = {
+        "date": TODAY,
+        "name_days": ["Petros"],
+        "word": "αμόντε",
+        "meaning": "in vain",
+        "example": "Πήγε αμόντε.",
+    }
+    return DailyInfo(**defaults | overrides)
+
+
+def build_weather(**overrides):
+    defaults = {"date": TODAY, "temp_c": 29, "icon": "clear", "wind_bft": 4, "forecast": []}
+    return Weather(**defaults | overrides)
