@@ -1,13 +1,18 @@
+import type { AxiosInstance } from 'axios';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { CameraPlayerProps } from './cameraPlayer/CameraPlayer';
+import type { ChangeFeed } from './changeFeed/ChangeFeed';
+import type { ImageStore } from './imageStore/ImageStore';
 import type { LinkOpener } from './links/LinkOpener';
 import type { ShareSheet } from './sharing/ShareSheet';
 import type { WebViewProps } from './webView/WebView';
 
 /** Everything that depends on the device or the deployment. The entry point supplies it to App. */
 export interface Services {
-  apiUrl: string;
+  apiClient: AxiosInstance;
+  changeFeed: ChangeFeed;
+  imageStore: ImageStore;
   WebView: ComponentType<WebViewProps>;
   CameraPlayer: ComponentType<CameraPlayerProps>;
   shareSheet: ShareSheet;

@@ -1,1 +1,35 @@
-export const news = {} as const;
+export const news = {
+  title: 'News',
+  categories: 'Categories',
+  breaking: 'Breaking',
+  loadFailed: 'The news didn’t load',
+  empty: {
+    title: 'No stories yet',
+    message: 'New stories appear here as soon as they are published.',
+  },
+  article: {
+    loadFailed: 'This story didn’t load',
+    withdrawn: 'This story has been removed',
+    withdrawnMessage: 'The newsroom has taken it down, or the link is out of date.',
+    readingTime: '{{minutes}} min read',
+    related: 'Related stories',
+    openWebsite: 'Read on the website',
+    textSize: 'Text size',
+    smallerText: 'Smaller text',
+    largerText: 'Larger text',
+  },
+  saved: {
+    title: 'Saved articles',
+    add: 'Save article: {{title}}',
+    remove: 'Remove from saved: {{title}}',
+    savedToday: 'Saved today',
+    total: '{{articleCount}} of {{limit}} saved · readable offline',
+    removed: 'Article removed',
+    saveFailed: 'The article wasn’t saved. Free up some space on your phone.',
+    limitReached: 'You have {{limit}} saved articles. Delete some to save more.',
+    manage: 'Manage',
+    emptyTitle: 'No saved articles yet',
+    emptyMessage: 'Tap the bookmark on a story to keep it here, ready to read offline.',
+  },
+  browse: 'Browse the news',
+} as const;

@@ -11,8 +11,8 @@ export interface StorageCollection<Value> {
   readAll(): Promise<Value[]>;
   write(id: string, value: Value): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Removes every other key of the collection, whether or not its value is valid. */
-  removeAllExcept(retainedIds: string[]): Promise<void>;
+  /** Removes the matching keys without reading them, so corrupt values are included. */
+  removeMatching(shouldRemove: (id: string) => boolean): Promise<void>;
 }
 
 /**
@@ -42,8 +42,8 @@ export function defineStorageCollection<Value>({
     },
     write: (id, value) => getItem(id).write(value),
     remove: (id) => getItem(id).remove(),
-    async removeAllExcept(retainedIds) {
-      const ids = (await listIds()).filter((id) => !retainedIds.includes(id));
+    async removeMatching(shouldRemove) {
+      const ids = (await listIds()).filter(shouldRemove);
       await Promise.all(ids.map((id) => getItem(id).remove()));
     },
   };

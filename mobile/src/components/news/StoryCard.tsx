@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Story } from '../../domain/savedArticle';
+import { AppText } from '../ui/AppText';
+import { Label } from '../ui/Label';
+import { PressableCard } from '../ui/PressableCard';
+import { RemoteImage } from '../ui/RemoteImage';
+import type { DeleteAccessibilityProps } from '../ui/SwipeToDelete';
+import { BookmarkButton } from './BookmarkButton';
+import { RelativeTime } from './RelativeTime';
+
+interface StoryCardProps extends DeleteAccessibilityProps {
+  article: Story;
+  /** Replaces the article's image with a copy on the device. */
+  storedImageUri?: string;
+  /** Replaces the time of publication. */
+  timeLabel?: string;
+}
+
+export const StoryCard = memo(function StoryCard({
+  article,
+  storedImageUri,
+  timeLabel,
+  ...accessibilityProps
+}: StoryCardProps): ReactElement {
+  const { t } = useTranslation('news');
+  const navigation = useNavigation();
+  const imageUri = storedImageUri ?? article.imageUrl;
+  const label = article.isBreaking ? t('breaking') : article.category;
+
+  return (
+    <PressableCard
+      radius="list"
+      className="flex-row gap-3 p-3.5"
+      onPress={() => navigation.navigate('Article', { id: article.id })}
+      overlay={
+        <BookmarkButton
+          article={article}
+          surface="card"
+          className={`absolute bottom-0.5 ${imageUri ? 'right-[98px]' : 'right-0.5'}`}
+        />
+      }
+      {...accessibilityProps}
+    >
+      <View className="flex-1 justify-between gap-2">
+        <AppText variant="cardTitle" numberOfLines={4}>
+          {article.title}
+        </AppText>
+        <View className="flex-row flex-wrap items-center gap-x-1.5 pr-7">
+          {label ? (
+            <Label color={article.isBreaking ? 'dangerText' : 'primaryText'} numberOfLines={1}>
+              {label}
+            </Label>
+          ) : null}
+          <AppText variant="caption" color="secondary">
+            {timeLabel ?? <RelativeTime instant={article.publishedAt} />}
+          </AppText>
+        </View>
+      </View>
+      {imageUri ? (
+        <RemoteImage
+          url={imageUri}
+          fallbackIcon="newspaper-outline"
+          className="h-[84px] w-[84px] rounded-2xl"
+        />
+      ) : null}
+    </PressableCard>
+  );
+});

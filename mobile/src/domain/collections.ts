@@ -1,0 +1,11 @@
+/** Keeps the first item of each key, in the original order. */
+export function removeDuplicates<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) {
+      itemsByKey.set(key, item);
+    }
+  }
+  return [...itemsByKey.values()];
+}

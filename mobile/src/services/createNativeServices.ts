@@ -1,0 +1,20 @@
+import { createApiClient } from '../api/apiClient';
+import { NativeCameraPlayer } from './cameraPlayer/NativeCameraPlayer';
+import { createWebSocketChangeFeed } from './changeFeed/webSocketChangeFeed';
+import { nativeImageStore } from './imageStore/nativeImageStore';
+import { nativeLinkOpener } from './links/nativeLinkOpener';
+import type { Services } from './Services';
+import { nativeShareSheet } from './sharing/nativeShareSheet';
+import { NativeWebView } from './webView/NativeWebView';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiClient: createApiClient(apiUrl),
+    changeFeed: createWebSocketChangeFeed(apiUrl),
+    imageStore: nativeImageStore,
+    WebView: NativeWebView,
+    CameraPlayer: NativeCameraPlayer,
+    shareSheet: nativeShareSheet,
+    linkOpener: nativeLinkOpener,
+  };
+}
