@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,13 +14,13 @@ interface BadgeProps {
   className?: string;
 }
 
-export function Badge({ label, tone, icon, className = '' }: BadgeProps): ReactElement {
+export function Badge({ label, tone, icon, className }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONES[tone];
 
   return (
     <View
-      className={`min-h-6 flex-row items-center gap-1 rounded-full px-2.5 py-1 ${className}`}
+      className={clsx('min-h-6 flex-row items-center gap-1 rounded-full px-2.5 py-1', className)}
       style={{ backgroundColor: colors[fill] }}
     >
       {icon && <Icon name={icon} size={12} color={content} />}

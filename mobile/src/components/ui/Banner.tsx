@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,7 +26,7 @@ export function Banner({
   message,
   tone = 'warning',
   action,
-  className = '',
+  className,
   children,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
@@ -34,12 +35,12 @@ export function Banner({
   return (
     <View
       aria-live="polite"
-      className={`gap-3 ${message ? 'rounded-3xl p-4' : 'rounded-2xl px-3.5'} ${className}`}
+      className={clsx('gap-3', message ? 'rounded-3xl p-4' : 'rounded-2xl px-3.5', className)}
       style={{ backgroundColor: colors[fill] }}
     >
-      <View className={`flex-row gap-2.5 ${message ? 'items-start' : 'min-h-11 items-center'}`}>
+      <View className={clsx('flex-row gap-2.5', message ? 'items-start' : 'min-h-11 items-center')}>
         <Icon name={icon} size={20} color={content} />
-        <View className={`flex-1 ${message ? '' : 'py-2'}`}>
+        <View className={clsx('flex-1', !message && 'py-2')}>
           <AppText variant={message ? 'smallTitle' : 'caption'} weight="semibold" color={content}>
             {title}
           </AppText>

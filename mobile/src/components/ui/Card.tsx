@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
@@ -12,6 +13,6 @@ interface CardProps extends ViewProps {
   radius?: CardRadius;
 }
 
-export function Card({ radius = 'main', className = '', ...viewProps }: CardProps): ReactElement {
-  return <View className={`${CARD_CLASSES[radius]} ${className}`} {...viewProps} />;
+export function Card({ radius = 'main', className, ...viewProps }: CardProps): ReactElement {
+  return <View className={clsx(CARD_CLASSES[radius], className)} {...viewProps} />;
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -24,10 +25,10 @@ export function Chip({
       role={role}
       aria-checked={isSelected}
       disabled={disabled}
-      className={`py-[3px] active:opacity-60 ${disabled ? 'opacity-50' : ''}`}
+      className={clsx('py-[3px] active:opacity-60', disabled && 'opacity-50')}
       onPress={() => onPress()}
     >
-      <View className={`min-h-[38px] justify-center rounded-full border px-4 ${colorClasses}`}>
+      <View className={clsx('min-h-[38px] justify-center rounded-full border px-4', colorClasses)}>
         <AppText variant="caption" weight="semibold" color={isSelected ? 'white' : 'foreground'}>
           {label}
         </AppText>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -14,14 +15,14 @@ interface HeroCardProps extends ViewProps {
 export function HeroCard({
   icon,
   isStale = false,
-  className = '',
+  className,
   children,
   ...viewProps
 }: HeroCardProps): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <View className={`overflow-hidden rounded-3xl ${className}`} {...viewProps}>
+    <View className={clsx('overflow-hidden rounded-3xl', className)} {...viewProps}>
       <LinearGradient
         colors={
           isStale

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
@@ -22,18 +23,21 @@ export function IconButton({
   color,
   size = 44,
   iconSize = 22,
-  className = '',
+  className,
   ...pressableProps
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = tone === 'plain' ? undefined : colors[TONES[tone].fill];
   const toneColor = tone === 'plain' ? 'foreground' : TONES[tone].content;
-  const disabledClass = pressableProps.disabled ? 'opacity-40' : '';
 
   return (
     <Pressable
       role="button"
-      className={`items-center justify-center rounded-full active:opacity-60 ${disabledClass} ${className}`}
+      className={clsx(
+        'items-center justify-center rounded-full active:opacity-60',
+        pressableProps.disabled && 'opacity-40',
+        className,
+      )}
       style={{ width: size, height: size, backgroundColor }}
       {...pressableProps}
     >

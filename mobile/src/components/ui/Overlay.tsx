@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 
@@ -31,7 +32,7 @@ export function Overlay({
       onRequestClose={onClose}
     >
       <ThemeVariables>
-        <View className={`flex-1 ${className}`} onAccessibilityEscape={onClose}>
+        <View className={clsx('flex-1', className)} onAccessibilityEscape={onClose}>
           <Pressable
             aria-hidden
             tabIndex={-1}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 
 import { CARD_CLASSES, type CardRadius } from './Card';
@@ -9,8 +10,8 @@ interface PressableCardProps extends PressableScaleProps {
 
 export function PressableCard({
   radius = 'main',
-  className = '',
+  className,
   ...pressableProps
 }: PressableCardProps): ReactElement {
-  return <PressableScale className={`${CARD_CLASSES[radius]} ${className}`} {...pressableProps} />;
+  return <PressableScale className={clsx(CARD_CLASSES[radius], className)} {...pressableProps} />;
 }

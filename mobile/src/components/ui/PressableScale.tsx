@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import Animated, {
@@ -20,8 +21,8 @@ export interface PressableScaleProps extends Omit<PressableProps, 'onPressIn' | 
 }
 
 export function PressableScale({
-  className = '',
-  containerClassName = '',
+  className,
+  containerClassName,
   fillsRow = false,
   overlay,
   ...pressableProps
@@ -31,11 +32,11 @@ export function PressableScale({
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
-    <View className={`${fillsRow ? 'flex-1' : ''} ${containerClassName}`}>
+    <View className={clsx(fillsRow && 'flex-1', containerClassName)}>
       <Animated.View style={[fillsRow && { flexGrow: 1 }, scaleStyle]}>
         <Pressable
           role="button"
-          className={`active:opacity-90 ${fillsRow ? 'grow' : ''} ${className}`}
+          className={clsx('active:opacity-90', fillsRow && 'grow', className)}
           onPressIn={() => scale.set(withSpring(pressedScale, SPRING))}
           onPressOut={() => scale.set(withSpring(1, SPRING))}
           {...pressableProps}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -20,7 +21,7 @@ export function RemoteImage({
   url,
   fallbackIcon = 'image-outline',
   fallback,
-  className = '',
+  className,
   style,
   'aria-label': label = '',
   children,
@@ -29,7 +30,7 @@ export function RemoteImage({
   const isMotionReduced = useReducedMotion();
 
   return (
-    <View className={`overflow-hidden bg-muted ${className}`} style={style}>
+    <View className={clsx('overflow-hidden bg-muted', className)} style={style}>
       {url && url !== failedUrl ? (
         <Image
           source={url}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -19,12 +20,14 @@ interface SearchFieldProps {
   className?: string;
 }
 
-export function SearchField({ className = '', ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({ className, ...inputProps }: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useTranslation();
 
   return (
-    <View className={`flex-row items-center gap-2 rounded-full bg-muted pl-4 pr-1 ${className}`}>
+    <View
+      className={clsx('flex-row items-center gap-2 rounded-full bg-muted pl-4 pr-1', className)}
+    >
       <Icon name="search" size={18} color="secondary" />
       <TextInput
         role="searchbox"

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -17,7 +18,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   'aria-label': label,
-  className = '',
+  className,
 }: SegmentedControlProps<Value>): ReactElement {
   const widthPercent = 100 / options.length;
   const selectedIndex = options.findIndex((option) => option.value === value);
@@ -26,7 +27,7 @@ export function SegmentedControl<Value>({
   }));
 
   return (
-    <View className={`rounded-2xl bg-muted px-1 ${className}`}>
+    <View className={clsx('rounded-2xl bg-muted px-1', className)}>
       <View className="absolute inset-1">
         <Animated.View style={[{ width: `${widthPercent}%`, height: '100%' }, slideStyle]}>
           <View className="flex-1 rounded-xl border border-border bg-card" />

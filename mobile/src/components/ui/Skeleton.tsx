@@ -1,7 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 /** A placeholder block. `className` gives its size and radius. */
 export function Skeleton({ className }: { className: string }): ReactElement {
-  return <View className={`bg-muted ${className}`} />;
+  return <View className={clsx('bg-muted', className)} />;
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -12,7 +13,9 @@ export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   }));
 
   return (
-    <View className={`w-[50px] flex-row rounded-full p-0.5 ${isOn ? 'bg-primary' : 'bg-track'}`}>
+    <View
+      className={clsx('w-[50px] flex-row rounded-full p-0.5', isOn ? 'bg-primary' : 'bg-track')}
+    >
       <Animated.View style={thumbStyle}>
         <View className="h-[26px] w-[26px] rounded-full bg-white" />
       </Animated.View>

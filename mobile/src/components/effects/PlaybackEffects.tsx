@@ -1,0 +1,3 @@
+export function PlaybackEffects(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MiniPlayer(_props: { isHomeFocused: boolean }): null {
+  return null;
+}

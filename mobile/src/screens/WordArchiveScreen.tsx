@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../components/ui/Screen';
+import { StackHeader } from '../components/ui/StackHeader';
+
+export function WordArchiveScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader />
+    </Screen>
+  );
+}
