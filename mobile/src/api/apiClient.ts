@@ -10,10 +10,14 @@ export function createApiClient(apiUrl: string): AxiosInstance {
   return create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
 }
 
-/** Sends every call of the generated client. */
+/** Sends every call of the generated client, which declares `options` as optional. */
 export function sendRequest<Body>(
   request: AxiosRequestConfig,
-  { apiClient, ...options }: RequestOptions,
+  options?: RequestOptions,
 ): Promise<AxiosResponse<Body>> {
-  return apiClient.request<Body>({ ...request, ...options });
+  if (!options) {
+    throw new Error(`options.apiClient is required (url=${request.url})`);
+  }
+  const { apiClient, ...config } = options;
+  return apiClient.request<Body>({ ...request, ...config });
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,12 +18,15 @@ interface StoryCardProps extends DeleteAccessibilityProps {
   storedImageUri?: string;
   /** Replaces the time of publication. */
   timeLabel?: string;
+  /** Content below the title. */
+  children?: ReactNode;
 }
 
 export const StoryCard = memo(function StoryCard({
   article,
   storedImageUri,
   timeLabel,
+  children,
   ...accessibilityProps
 }: StoryCardProps): ReactElement {
   const { t } = useTranslation('news');
@@ -49,6 +52,7 @@ export const StoryCard = memo(function StoryCard({
         <AppText variant="cardTitle" numberOfLines={4}>
           {article.title}
         </AppText>
+        {children}
         <View className="flex-row flex-wrap items-center gap-x-1.5 pr-7">
           {label ? (
             <Label color={article.isBreaking ? 'dangerText' : 'primaryText'} numberOfLines={1}>
