@@ -53,9 +53,17 @@ def build_error_response(
     return JSONResponse(error.model_dump(by_alias=True, exclude_none=True), status_code, headers)
 
 
+def get_error_code(error: HTTPException) -> str:
+    if isinstance(error, ApiError):
+        return error.code
+    if error.status_code == HTTPStatus.NOT_FOUND:
+        # The app cancels a reminder on `not_found`, which a wrong API address must not cause.
+        return "route_not_found"
+    return HTTPStatus(error.status_code).name.lower()
+
+
 async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-    code = error.code if isinstance(error, ApiError) else HTTPStatus(error.status_code).name.lower()
-    body = ErrorResponse(code=code, detail=str(error.detail))
+    body = ErrorResponse(code=get_error_code(error), detail=str(error.detail))
     return build_error_response(error.status_code, body, error.headers)
 
 

@@ -1,0 +1,77 @@
+from datetime import timedelta
+
+from fanari.content.articles.ranking import refresh_article_ranking
+from fanari.core.database import open_session
+from tests.builders import NOW, build_article, insert_records
+
+
+def insert_ranked_article(article, **editor_columns):
+    insert_records(article, **editor_columns)
+    with open_session() as session:
+        refresh_article_ranking(session, now=NOW, changed_ids=[article.id])
+
+
+def expire_priorities(elapsed):
+    with open_session() as session:
+        return refresh_article_ranking(session, now=NOW + elapsed)
+
+
+def get_ranking(client):
+    article = client.get("/articles/a1").json()
+    return article["priority"], article["isBreaking"]
+
+
+def test_breaking_article_has_priority_100(client):
+    insert_ranked_article(build_article(is_breaking=True))
+
+    assert get_ranking(client) == (100, True)
+
+
+def test_breaking_priority_is_untouched_before_12_hours(database):
+    insert_ranked_article(build_article(is_breaking=True))
+
+    assert expire_priorities(timedelta(hours=12, seconds=-1)) == []
+
+
+def test_source_priority_returns_after_12_hours(client):
+    insert_ranked_article(build_article(is_breaking=True, priority=7))
+
+    expire_priorities(timedelta(hours=12))
+
+    assert get_ranking(client) == (7, False)
+
+
+def test_old_article_with_a_breaking_tag_is_not_ranked(client):
+    insert_ranked_article(build_article(is_breaking=True, published_at=NOW - timedelta(days=30)))
+
+    assert get_ranking(client) == (0, False)
+
+
+def test_confirmation_by_an_editor_makes_an_old_article_breaking(client):
+    article = build_article(published_at=NOW - timedelta(days=1))
+
+    insert_ranked_article(article, breaking_confirmed_at=NOW)
+
+    assert get_ranking(client) == (100, True)
+
+
+def test_promotion_outlasts_the_breaking_priority(client):
+    insert_ranked_article(
+        build_article(is_breaking=True),
+        promotion_priority=75,
+        promoted_until=NOW + timedelta(hours=24),
+    )
+
+    expire_priorities(timedelta(hours=12))
+
+    assert get_ranking(client) == (75, False)
+
+
+def test_promotion_expires(client):
+    insert_ranked_article(
+        build_article(), promotion_priority=75, promoted_until=NOW + timedelta(hours=24)
+    )
+
+    expire_priorities(timedelta(hours=24))
+
+    assert get_ranking(client) == (0, False)
