@@ -7,7 +7,7 @@ import type { FaultSwitches } from '../faults';
 import { MEDIA_DIRECTORY } from '../paths';
 
 export interface RadioConnections {
-  /** Every request since the last reset, refused ones included. */
+  /** Every attempt since the last reset, refused ones included. */
   totalCount: number;
   openCount: number;
 }
@@ -42,7 +42,12 @@ export function createRadioRouter(faults: FaultSwitches): Router {
   const connections: RadioConnections = { totalCount: 0, openCount: 0 };
   const router = Router();
 
-  router.get('/streams/radio.mp3', (_request, response) => {
+  router.get('/streams/radio.mp3', (request, response) => {
+    // A browser tries by itself to resume a cut stream at its byte offset. That is not a retry.
+    if (/^bytes=[1-9]/.test(request.headers.range ?? '')) {
+      response.sendStatus(416);
+      return;
+    }
     connections.totalCount++;
     // A browser repeats a request whose reused socket is reset, which would inflate totalCount.
     if (Object.values(faults.modes).includes('drop')) {
