@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Flight } from '../../api/generated/models';
+import type { ColorName } from '../../theme/colors';
+import { AppText } from '../ui/AppText';
+
+interface FlightOperatorProps {
+  flight: Flight;
+  color: ColorName;
+}
+
+export function FlightOperator({ flight, color }: FlightOperatorProps): ReactElement {
+  const { t } = useTranslation('live');
+  const operator = flight.isPrivateJet ? t('flights.privateJet') : flight.airline;
+
+  return (
+    <AppText variant="caption" color={color}>
+      {[flight.flightNo, operator].filter(Boolean).join(' · ')}
+    </AppText>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Quake } from '../../api/generated/models';
+import { ISLAND } from '../../config/island';
+import { getQuakeSeverity } from '../../domain/quakes';
+import { useFormatter } from '../../hooks/useFormatter';
+import { IslandMap } from '../map/IslandMap';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { ScreenScrollView } from '../ui/ScreenScrollView';
+import { QuakeFacts } from './QuakeFacts';
+import { buildQuakePins } from './quakePins';
+import { TellFamilyButton } from './TellFamilyButton';
+
+export function QuakeDetail({ quake }: { quake: Quake }): ReactElement {
+  const { t } = useTranslation('live');
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const [isMapTouched, setIsMapTouched] = useState(false);
+  const line = [ISLAND.mainTown, quake];
+  const isStrong = getQuakeSeverity(quake.magnitude) === 'strong';
+
+  return (
+    <ScreenScrollView scrollEnabled={!isMapTouched}>
+      <Card>
+        <IslandMap
+          aria-label={t('quakes.epicenterMapLabel')}
+          className="h-72"
+          pins={buildQuakePins([quake], formatter)}
+          line={line}
+          focus={line}
+          onTouchChange={setIsMapTouched}
+        />
+      </Card>
+      <QuakeFacts quake={quake} />
+      <Card>
+        <Row
+          icon="shield-checkmark"
+          tone="success"
+          title={t('safety.title')}
+          subtitle={t('safety.subtitle')}
+          onPress={() => navigation.navigate('EarthquakeSafety')}
+        />
+      </Card>
+      <TellFamilyButton tone={isStrong ? 'primarySolid' : 'primary'} />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Quake } from '../../api/generated/models';
+import { filterQuakes, WIDEST_QUAKE_FILTER } from '../../domain/quakes';
+import { useNow } from '../../hooks/useClock';
+import { useFormatter } from '../../hooks/useFormatter';
+import { BlockState } from '../query/BlockState';
+import { SectionHeader } from '../ui/SectionHeader';
+import { useContentPadding } from '../ui/useContentPadding';
+import { useRefreshControl } from '../ui/useRefreshControl';
+import { QuakeFilterBar, type QuakeFilterProps } from './QuakeFilterBar';
+import { QuakeMap } from './QuakeMap';
+import { QuakeRow } from './QuakeRow';
+
+interface QuakeListProps extends QuakeFilterProps {
+  quakes: Quake[];
+  onRefresh: () => Promise<void>;
+}
+
+export function QuakeList({
+  quakes,
+  filter,
+  onFilterChange,
+  onRefresh,
+}: QuakeListProps): ReactElement {
+  const { t } = useTranslation('live');
+  const { formatNumber } = useFormatter();
+  const navigation = useNavigation();
+  const now = useNow();
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [isMapTouched, setIsMapTouched] = useState(false);
+
+  const matches = useMemo(() => filterQuakes(quakes, filter, now), [quakes, filter, now]);
+  const canWidenFilter =
+    matches.length === 0 && filterQuakes(quakes, WIDEST_QUAKE_FILTER, now).length > 0;
+  const widenAction = {
+    label: t('quakes.showAll'),
+    onPress: () => onFilterChange(WIDEST_QUAKE_FILTER),
+  };
+
+  return (
+    <FlashList
+      data={matches}
+      keyExtractor={(quake) => quake.id}
+      renderItem={({ item, index }) => (
+        <QuakeRow
+          quake={item}
+          now={now}
+          isFirst={index === 0}
+          isLast={index === matches.length - 1}
+        />
+      )}
+      ListHeaderComponent={
+        <View className="pb-2">
+          <View className="gap-3 pb-1">
+            <QuakeFilterBar filter={filter} onFilterChange={onFilterChange} />
+            <QuakeMap quakes={matches} onTouchChange={setIsMapTouched} />
+          </View>
+          <SectionHeader
+            title={t('quakes.count', {
+              count: matches.length,
+              total: formatNumber(matches.length),
+            })}
+            action={{
+              label: t('safety.title'),
+              onPress: () => navigation.navigate('EarthquakeSafety'),
+            }}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <View>
+          <BlockState
+            icon="pulse-outline"
+            title={t('quakes.noMatches')}
+            action={canWidenFilter ? widenAction : undefined}
+          />
+        </View>
+      }
+      // By default the list scrolls to hold its first row still, which would move the filters away.
+      maintainVisibleContentPosition={{ disabled: true }}
+      scrollEnabled={!isMapTouched}
+      contentContainerStyle={contentPadding}
+      refreshControl={refreshControl}
+    />
+  );
+}
