@@ -50,7 +50,11 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="RecentAlerts" component={RecentAlertsScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
-      <Stack.Screen name="Camera" component={CameraScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen
+        name="Camera"
+        component={CameraScreen}
+        options={{ animation: 'fade', orientation: 'default' }}
+      />
       {/* Not `presentation: 'modal'`: on iOS a native modal would cover toasts. */}
       <Stack.Screen
         name="Player"

@@ -1,12 +1,57 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { QueryState } from '../components/query/QueryState';
+import { WordList } from '../components/today/WordList';
+import type { EmptyStateProps } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
+import { SearchField } from '../components/ui/SearchField';
+import { Skeleton } from '../components/ui/Skeleton';
+import { SkeletonGroup } from '../components/ui/SkeletonGroup';
 import { StackHeader } from '../components/ui/StackHeader';
+import { useWordSearch } from '../hooks/useWordSearch';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function WordArchiveScreen(): ReactElement {
+const SKELETON_ROW_COUNT = 5;
+
+export function WordArchiveScreen({ route }: StackScreenProps<'WordArchive'>): ReactElement {
+  const { t } = useTranslation('today');
+  const [query, setQuery] = useState(route.params?.query ?? '');
+  const deferredQuery = useDeferredValue(query.trim());
+  const resource = useWordSearch(deferredQuery);
+
+  const emptyState: EmptyStateProps = deferredQuery
+    ? { icon: 'search', title: t('archive.noMatch.title'), message: t('archive.noMatch.message') }
+    : {
+        icon: 'book-outline',
+        title: t('archive.empty.title'),
+        message: t('archive.empty.message'),
+      };
+
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader title={t('archive.title')} />
+      <SearchField
+        value={query}
+        placeholder={t('archive.search')}
+        className="mx-5 mb-3"
+        onChangeText={setQuery}
+      />
+      <QueryState
+        resource={resource}
+        errorTitle={t('archive.loadFailed')}
+        // A page that is not loaded yet may still hold a match.
+        empty={resource.hasMore ? undefined : emptyState}
+        skeleton={
+          <SkeletonGroup className="gap-3 px-5">
+            {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+              <Skeleton key={rowIndex} className="h-24 rounded-2xl" />
+            ))}
+          </SkeletonGroup>
+        }
+      >
+        {() => <WordList key={deferredQuery} resource={resource} />}
+      </QueryState>
     </Screen>
   );
 }

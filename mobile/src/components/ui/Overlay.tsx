@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 
 import { ThemeVariables } from '../../theme/ThemeVariables';
@@ -21,6 +22,14 @@ export function Overlay({
   className,
   children,
 }: OverlayProps): ReactElement {
+  const screenNavigation = use(NavigationContext);
+
+  // A link or a tapped notification can open another screen, which the modal would cover.
+  useEffect(
+    () => (isVisible ? screenNavigation?.addListener('blur', () => onClose()) : undefined),
+    [screenNavigation, isVisible, onClose],
+  );
+
   return (
     <Modal
       transparent

@@ -1,1 +1,29 @@
-export const home = {} as const;
+export const home = {
+  titleSuffix: 'today',
+  recentAlerts: 'Recent alerts',
+  settings: 'Settings',
+  word: 'Word',
+  openToday: 'Forecast and past words',
+  stories: {
+    title: 'Top stories',
+    action: 'All news',
+    loadFailed: 'Stories didn’t load',
+    empty: 'No stories yet',
+  },
+  beach: { title: 'Today’s top beach', earlierTitle: 'Latest top beach', action: 'Top 10' },
+  explore: {
+    title: 'Explore',
+    beaches: 'Beaches',
+    beachesSummary: 'The daily Top 10',
+    cameras: 'Cameras',
+    camerasSummary: 'Views of the island',
+    liveCameras_one: '{{count}} live now',
+    liveCameras_other: '{{count}} live now',
+    vessels: 'Vessels',
+    vesselsSummary: 'Yachts and cruises',
+    shipsInPort_one: '{{count}} ship in port',
+    shipsInPort_other: '{{count}} ships in port',
+    today: 'Today',
+    todaySummary: 'Names and word',
+  },
+} as const;

@@ -1,1 +1,37 @@
-export const today = {} as const;
+export const today = {
+  weather: {
+    conditions: {
+      clear: 'Sunny',
+      'partly-cloudy': 'Partly cloudy',
+      cloudy: 'Cloudy',
+      rain: 'Rain',
+      thunderstorm: 'Thunderstorms',
+      snow: 'Snow',
+      fog: 'Fog',
+      unknown: 'Weather',
+    },
+    wind: 'Wind {{force}} Bft',
+    asOf: 'As of {{date}}',
+    today: 'Today',
+    forecastDay: '{{day}}: {{condition}}, from {{low}} to {{high}}',
+    loadFailed: 'Weather didn’t load',
+    empty: 'No weather report yet',
+  },
+  daily: { loadFailed: 'Name days and word didn’t load', empty: 'No name days or word today' },
+  nameDays: 'Name days',
+  noNameDays: 'No common name is celebrated on this day.',
+  wordOfTheDay: 'Word of the day',
+  shareWord: 'Share this word',
+  pastWords: 'Past words',
+  archive: {
+    action: 'Archive',
+    title: 'Word archive',
+    search: 'Search words and meanings',
+    loadFailed: 'Past words didn’t load',
+    empty: { title: 'No past words yet', message: 'Each day’s word is kept here.' },
+    noMatch: {
+      title: 'No words match',
+      message: 'Try a shorter spelling, or search for the meaning.',
+    },
+  },
+} as const;

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DailyInfo } from '../../api/generated/models';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Label } from '../ui/Label';
+
+export function WordSummary({ dailyInfo }: { dailyInfo: DailyInfo }): ReactElement {
+  const { t } = useTranslation('home');
+  const hasWord = dailyInfo.word !== '';
+
+  return (
+    <>
+      {hasWord && (
+        <>
+          <Label>{t('word')}</Label>
+          <AppText variant="smallTitle" color="primaryText" className="shrink">
+            {dailyInfo.word}
+          </AppText>
+        </>
+      )}
+      <AppText variant="caption" color="secondary" numberOfLines={1} className="flex-1">
+        {hasWord ? dailyInfo.meaning : t('openToday')}
+      </AppText>
+      <Icon name="chevron-forward" size={18} color="secondary" />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useEffect, useMemo } from 'react';
+
+import type { DailyInfo } from '../api/generated/models';
+import type { PagedResource } from '../api/resource';
+import { removeDuplicates } from '../domain/collections';
+import { createSearchEntry, parseSearchTerms, searchEntries } from '../domain/search';
+import { useDailyArchive, useDailyInfo } from './useDailyInfo';
+
+/** Today's word and the archive, filtered by `query`. A search loads every remaining page. */
+export function useWordSearch(query: string): PagedResource<DailyInfo> {
+  const dailyInfo = useDailyInfo().data;
+  const archive = useDailyArchive();
+  const { data: pastWords, hasLoadMoreFailed, loadMore } = archive;
+  const terms = parseSearchTerms(query);
+  const isSearching = terms.length > 0;
+
+  useEffect(() => {
+    if (isSearching && pastWords && !hasLoadMoreFailed) {
+      loadMore();
+    }
+  }, [isSearching, pastWords, hasLoadMoreFailed, loadMore]);
+
+  const entries = useMemo(() => {
+    const words = [...(dailyInfo?.word ? [dailyInfo] : []), ...(pastWords ?? [])];
+    // With no word scheduled, today's word is a repeat of one in the archive.
+    return removeDuplicates(words, (entry) => `${entry.word} ${entry.meaning}`).map((entry) =>
+      createSearchEntry(entry, entry.word, [entry.meaning, entry.example]),
+    );
+  }, [dailyInfo, pastWords]);
+
+  return { ...archive, data: pastWords && searchEntries(entries, terms) };
+}
