@@ -9,22 +9,26 @@ import { browserImageStore } from './browserImageStore';
 import { browserLinkOpener, browserShareSheet } from './externalActions';
 import { getFixtureServerUrl } from './fixtureServerUrl';
 import { IframeWebView } from './IframeWebView';
+import { createBrowserPushGateway } from './push/browserPushGateway';
+import { createPhonePushGateway } from './push/phonePushGateway';
 
 export function createDevServices(): Services {
   const fixtureServerUrl = getFixtureServerUrl();
   const apiUrl = `${fixtureServerUrl}/api`;
+  const apiClient = createApiClient(apiUrl);
 
   if (Platform.OS !== 'web') {
-    return createNativeServices(apiUrl);
+    return { ...createNativeServices(apiUrl), pushGateway: createPhonePushGateway(apiClient) };
   }
 
   return {
-    apiClient: createApiClient(apiUrl),
+    apiClient,
     changeFeed: createWebSocketChangeFeed(apiUrl),
     imageStore: browserImageStore,
     WebView: IframeWebView,
     CameraPlayer: BrowserCameraPlayer,
     shareSheet: browserShareSheet,
     linkOpener: browserLinkOpener,
+    pushGateway: createBrowserPushGateway(apiClient),
   };
 }

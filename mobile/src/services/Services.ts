@@ -5,6 +5,7 @@ import type { CameraPlayerProps } from './cameraPlayer/CameraPlayer';
 import type { ChangeFeed } from './changeFeed/ChangeFeed';
 import type { ImageStore } from './imageStore/ImageStore';
 import type { LinkOpener } from './links/LinkOpener';
+import type { PushGateway } from './push/PushGateway';
 import type { ShareSheet } from './sharing/ShareSheet';
 import type { WebViewProps } from './webView/WebView';
 
@@ -17,6 +18,7 @@ export interface Services {
   CameraPlayer: ComponentType<CameraPlayerProps>;
   shareSheet: ShareSheet;
   linkOpener: LinkOpener;
+  pushGateway: PushGateway;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -3,6 +3,7 @@ import { createFakeApi } from './fakeApi';
 import { FakeCameraPlayer } from './FakeCameraPlayer';
 import { createFakeChangeFeed } from './fakeChangeFeed';
 import { createFakeImageStore } from './fakeImageStore';
+import { createFakePush } from './fakePushGateway';
 import { FakeWebView } from './FakeWebView';
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
@@ -17,6 +18,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
       openUrl: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
+    pushGateway: createFakePush().pushGateway,
     ...overrides,
   };
 }

@@ -1,1 +1,34 @@
-export const alerts = {} as const;
+export const alerts = {
+  title: 'Recent alerts',
+  loadFailed: 'Alerts didn’t load',
+  choose: 'Choose your alerts',
+  period: 'Every alert of the last 7 days, including those you haven’t turned on.',
+  empty: { title: 'A quiet week', message: 'No alerts were sent in the last 7 days.' },
+  invitation: { title: 'Be the first to know', message: 'Get alerts even when Fanari is closed' },
+  kinds: {
+    breaking: 'Breaking',
+    quakes: 'Earthquake',
+    cruise: 'Cruise',
+    topBeach: 'Top beach',
+    eventsAll: 'New event',
+    unknown: 'Alert',
+  },
+  permission: {
+    title: 'Notifications are off for Fanari',
+    message: 'Your choices are kept, and start working once you allow notifications.',
+    action: 'Enable in system settings',
+  },
+  channels: {
+    breaking: 'Breaking news',
+    quakes: 'Earthquakes',
+    cruise: 'Cruise arrivals',
+    topbeach: 'Top beach',
+    'events-concert': 'New events: concerts',
+    'events-theatre': 'New events: theatre',
+    'events-festival': 'New events: festivals',
+    'events-sport': 'New events: sport',
+    'events-other': 'New events: other',
+    quiet: 'Silent and night-time alerts',
+    reminders: 'Event reminders',
+  },
+} as const;
