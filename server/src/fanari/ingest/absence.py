@@ -20,8 +20,7 @@ def build_absence_condition(
     skipped_ids = [item.record_id for item in batch.skipped_items if item.record_id]
     # A skipped item without an id could be any of the stored records.
     has_unidentified_item = len(skipped_ids) < len(batch.skipped_items)
-    is_complete = bool(mentioned_ids) and not has_unidentified_item
-    if isinstance(origin, EditorOrigin) or batch.coverage is None or not is_complete:
+    if isinstance(origin, EditorOrigin) or batch.coverage is None or has_unidentified_item:
         return None
 
     model = CONTENT_TYPES[record_type].model

@@ -16,7 +16,11 @@ from fanari.core.errors import ApiError
 from fanari.core.http_client import MAX_RESPONSE_BYTES, FetchError
 from fanari.core.island import ISLAND_TIME_ZONE
 from fanari.ingest.format_name import FormatName
-from fanari.ingest.formats.parsing import ParseContext, describe_validation_error
+from fanari.ingest.formats.parsing import (
+    ParseContext,
+    describe_validation_error,
+    require_valid_item,
+)
 from fanari.ingest.models import SourceRow
 from fanari.ingest.polling import poll_source_now
 from fanari.ingest.schemas import SourceDefinition, normalize_source_url
@@ -91,7 +95,7 @@ def print_file_records(
     with exit_on_error():
         base_url = remove_credentials(normalize_source_url(url)) if url else ""
         context = ParseContext(record_type, now or get_current_time(), options, base_url)
-        batch = source_format.parse_document(content, context)
+        batch = require_valid_item(source_format.parser(content, context))
     for item in batch.skipped_items:
         typer.echo(f"skipped {item.label}: {item.reason}", err=True)
     typer.echo(to_json(batch.records, indent=2, by_alias=True))

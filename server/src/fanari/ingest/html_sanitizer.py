@@ -2,12 +2,11 @@
 
 import html
 import re
-from urllib.parse import urlsplit
 
 import nh3
 from selectolax.lexbor import LexborHTMLParser, LexborNode
 
-from fanari.ingest.urls import resolve_media_url, resolve_url
+from fanari.ingest.urls import get_http_host, resolve_media_url, resolve_url
 
 INVISIBLE_TAGS = ["button", "noscript", "script", "select", "style", "svg", "template", "textarea"]
 EMBED_SELECTOR = "iframe, embed, object, video, audio"
@@ -74,14 +73,6 @@ def find_source_url(element: LexborNode, base_url: str) -> str | None:
         candidates += [url.rstrip(",") for url in (attributes.get(name) or "").split()[:1]]
     urls = (resolve_media_url(url, base_url) for url in candidates if url.strip())
     return next((url for url in urls if get_http_host(url)), None)
-
-
-def get_http_host(url: str) -> str | None:
-    try:
-        parts = urlsplit(url)
-    except ValueError:
-        return None
-    return parts.hostname if parts.scheme in {"http", "https"} else None
 
 
 def replace_embed_with_link(embed: LexborNode, base_url: str) -> None:

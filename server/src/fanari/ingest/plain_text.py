@@ -1,5 +1,6 @@
 import re
 import textwrap
+import unicodedata
 
 from fanari.ingest.html_sanitizer import parse_html_body
 
@@ -29,3 +30,9 @@ def build_excerpt(content: str) -> str:
     # WordPress ends its automatic excerpts with this marker.
     text = convert_html_to_line(content).replace(" […]", "…")
     return textwrap.shorten(text[: 2 * EXCERPT_LENGTH], EXCERPT_LENGTH, placeholder="…")
+
+
+def fold_text(text: str) -> str:
+    """Remove case and accents, for comparison: Greek capitals are written without accents."""
+    characters = unicodedata.normalize("NFD", text.strip().casefold())
+    return "".join(character for character in characters if not unicodedata.combining(character))

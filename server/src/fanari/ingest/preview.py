@@ -7,6 +7,10 @@ from fanari.ingest.source_reader import read_source
 
 
 def preview_source(definition: SourceDefinition, *, now: datetime) -> RecordBatch:
-    """Return the first batch that a poll would save, or raise FetchError. Saves nothing."""
-    steps = read_source(definition, now=now, cursor={}, find_stored_ids=lambda _id, _limit: [])
-    return screen_batch(next(steps).batch)
+    """Return the first records that a poll would save, or raise FetchError. Saves nothing."""
+    batch = RecordBatch()
+    for step in read_source(definition, now=now, cursor={}, find_stored_ids=lambda _id, _limit: []):
+        batch = screen_batch(step.batch)
+        if batch.records:
+            break
+    return batch

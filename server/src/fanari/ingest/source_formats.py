@@ -2,12 +2,21 @@ from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 
 from fanari.content.record_type import RecordType
-from fanari.ingest.batch import RecordBatch
 from fanari.ingest.format_name import FormatName
-from fanari.ingest.formats.parsing import FormatError, ParseContext
+from fanari.ingest.formats.article_fields import BREAKING_TAG_OPTION
+from fanari.ingest.formats.fdsn_text import parse_fdsn_text
+from fanari.ingest.formats.icalendar.parser import CATEGORY_OPTION, parse_icalendar
+from fanari.ingest.formats.icecast import MOUNT_OPTION, parse_icecast
+from fanari.ingest.formats.podcast import parse_podcast
 from fanari.ingest.formats.records import parse_records
+from fanari.ingest.formats.rss import parse_rss
+from fanari.ingest.formats.sheet.layouts import SHEET_LAYOUTS
+from fanari.ingest.formats.sheet.parser import parse_sheet
+from fanari.ingest.formats.wordpress import parse_wordpress
 from fanari.ingest.readers.document import read_document
+from fanari.ingest.readers.fdsn import read_fdsn_service
 from fanari.ingest.readers.reading import Parser, Reader
+from fanari.ingest.readers.wordpress import read_wordpress_site
 
 
 @dataclass(frozen=True)
@@ -26,18 +35,18 @@ class SourceFormat:
                 supported_names = ", ".join(self.option_names) or "none"
                 raise ValueError(f"unknown option {name!r} (supported options: {supported_names})")
 
-    def parse_document(self, content: bytes, context: ParseContext) -> RecordBatch:
-        """Parse `content`, and refuse it if it has items but not one of them is usable."""
-        batch = self.parser(content, context)
-        if batch.skipped_items and not batch.records and not batch.withdrawn_ids:
-            first_item = batch.skipped_items[0]
-            raise FormatError(
-                f"no item is valid (item_count={len(batch.skipped_items)}); "
-                f"{first_item.label}: {first_item.reason}"
-            )
-        return batch
-
 
 SOURCE_FORMATS = {
     FormatName.RECORDS: SourceFormat(list(RecordType), parse_records),
+    FormatName.WORDPRESS: SourceFormat(
+        [RecordType.ARTICLES], parse_wordpress, [BREAKING_TAG_OPTION], read_wordpress_site
+    ),
+    FormatName.RSS: SourceFormat([RecordType.ARTICLES], parse_rss, [BREAKING_TAG_OPTION]),
+    FormatName.FDSN_TEXT: SourceFormat(
+        [RecordType.QUAKES], parse_fdsn_text, reader=read_fdsn_service
+    ),
+    FormatName.ICALENDAR: SourceFormat([RecordType.EVENTS], parse_icalendar, [CATEGORY_OPTION]),
+    FormatName.PODCAST: SourceFormat([RecordType.PODCAST_EPISODES], parse_podcast),
+    FormatName.ICECAST: SourceFormat([RecordType.NOW_PLAYING], parse_icecast, [MOUNT_OPTION]),
+    FormatName.SHEET: SourceFormat(list(SHEET_LAYOUTS), parse_sheet),
 }

@@ -26,7 +26,7 @@ def read_source(
     base_url = remove_credentials(definition.url)
     poll = PollContext(
         url=definition.url,
-        parser=source_format.parse_document,
+        parser=source_format.parser,
         parse_context=ParseContext(definition.record_type, now, definition.options, base_url),
         http_client=HttpClient(IngestSettings().allowed_private_hosts),
         deadline=time.monotonic() + get_poll_limits(definition.record_type).timeout_seconds,

@@ -8,6 +8,7 @@ from fanari.core.task_queue import (
     enqueue_after_commit,
     schedule_periodic_task,
 )
+from fanari.ingest.camera_checks import check_cameras
 from fanari.ingest.polling import poll_due_source
 from fanari.ingest.schedule import ENQUEUE_TIMEOUT, get_poll_limits, mark_due_sources_enqueued
 
@@ -34,6 +35,12 @@ def enqueue_due_polls() -> None:
             enqueue_after_commit(session, task)
 
 
+@celery_app.task
+def check_camera_playlists() -> None:
+    check_cameras(now=get_current_time())
+
+
+schedule_periodic_task(check_camera_playlists.s(), timedelta(seconds=30))
 # On the urgent queue, so that slow polls on the default queue cannot delay the earthquake poll.
 schedule_periodic_task(
     enqueue_due_polls.s().set(queue=QueueName.URGENT.value), timedelta(seconds=1)

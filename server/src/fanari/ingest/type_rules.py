@@ -17,6 +17,7 @@ PERIOD_FIELDS = {
     RecordType.QUAKES: "occurred_at",
     RecordType.CRUISE_CALLS: "arrive_at",
     RecordType.EVENTS: "starts_at",
+    RecordType.PODCAST_EPISODES: "published_at",
 }
 
 # Feeds of these types list only their latest records, so an absent one is merely old.

@@ -44,3 +44,11 @@ def resolve_media_url(url: str, base_url: str) -> str:
         return absolute_url
     # An explicit port serves one protocol, so such a URL cannot be upgraded.
     return re.sub(r"^http://(?=[^/:?#]+(?:[/?#]|$))", "https://", absolute_url, flags=re.I)
+
+
+def get_http_host(url: str) -> str | None:
+    try:
+        parts = urlsplit(url)
+    except ValueError:
+        return None
+    return parts.hostname if parts.scheme in {"http", "https"} else None

@@ -1,13 +1,12 @@
-import codecs
 from typing import Any
 
 from pydantic_core import from_json
 
-from fanari.ingest.formats.parsing import FormatError
+from fanari.ingest.formats.parsing import FormatError, decode_text
 
 
 def parse_json(content: bytes) -> Any:
     try:
-        return from_json(content.removeprefix(codecs.BOM_UTF8))
+        return from_json(decode_text(content))
     except ValueError as error:
-        raise FormatError(f"content is not valid UTF-8 JSON: {error}") from error
+        raise FormatError(f"content is not valid JSON: {error}") from error

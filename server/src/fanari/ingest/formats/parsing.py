@@ -1,6 +1,6 @@
 """What every format shares: its inputs, its error, and the step from an item to a record."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import cache
@@ -41,6 +41,13 @@ class FormatError(FetchError):
 
     def __init__(self, message: str) -> None:
         super().__init__(FetchErrorCode.INVALID_CONTENT, message)
+
+
+def decode_text(content: bytes) -> str:
+    try:
+        return content.decode("utf-8-sig")
+    except UnicodeDecodeError as error:
+        raise FormatError(f"content is not UTF-8 (byte_offset={error.start})") from error
 
 
 def add_item(
@@ -92,10 +99,10 @@ def normalize_value(field_name: str, value: Any, context: ParseContext) -> Any:
     return value
 
 
-def choose_image_url(candidates: list[str | None], base_url: str) -> str | None:
+def choose_image_url(candidates: Iterable[object], base_url: str) -> str | None:
     """Return the first usable URL, so that a broken image does not cost the whole item."""
     for candidate in candidates:
-        if candidate and candidate.strip():
+        if isinstance(candidate, str) and candidate.strip():
             try:
                 return normalize_public_url(resolve_media_url(candidate, base_url))
             except ValueError:
@@ -115,10 +122,26 @@ def describe_validation_error(error: ValidationError) -> str:
 
 def infer_coverage(batch: RecordBatch, context: ParseContext) -> TimeRange | None:
     """Return the period covered by a plain list of records, which does not state one."""
-    if context.record_type in ARCHIVED_TYPES:
+    return None if context.record_type in ARCHIVED_TYPES else get_listed_period(batch, context)
+
+
+def get_listed_period(batch: RecordBatch, context: ParseContext) -> TimeRange | None:
+    """Return the time from the earliest record on. An empty response covers nothing."""
+    if not batch.get_mentioned_ids():
         return None
     period_field = PERIOD_FIELDS.get(context.record_type)
     if period_field is None:
         return ALL_TIME
     times = [getattr(record, period_field) for record in batch.records]
     return TimeRange(min([context.now, *times]), ALL_TIME.end)
+
+
+def require_valid_item(batch: RecordBatch) -> RecordBatch:
+    """Refuse a whole document that has items, of which not one is usable."""
+    if batch.skipped_items and not batch.records and not batch.withdrawn_ids:
+        first_item = batch.skipped_items[0]
+        raise FormatError(
+            f"no item is valid (item_count={len(batch.skipped_items)}); "
+            f"{first_item.label}: {first_item.reason}"
+        )
+    return batch

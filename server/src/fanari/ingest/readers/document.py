@@ -7,6 +7,7 @@ from http import HTTPStatus
 from pydantic import BaseModel
 
 from fanari.ingest.batch import RecordBatch
+from fanari.ingest.formats.parsing import require_valid_item
 from fanari.ingest.readers.reading import PollContext, PollStep
 
 # An unchanged document still gives new records as time passes: a calendar's window moves.
@@ -29,7 +30,7 @@ def read_document(poll: PollContext) -> Iterator[PollStep]:
     cursor = DocumentCursor(
         conditional_headers=build_conditional_headers(response.headers), fetched_at=now
     )
-    yield PollStep(poll.parse_response(response), cursor.model_dump())
+    yield PollStep(require_valid_item(poll.parse_response(response)), cursor.model_dump())
 
 
 def build_conditional_headers(response_headers: Mapping[str, str]) -> dict[str, str]:
