@@ -6,7 +6,6 @@ import pyqwest
 from pydantic import BaseModel, ValidationError
 
 from fanari.push.credential_files import ServiceAccount
-from fanari.push.transport import TRANSPORT_ERRORS
 
 GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
 MESSAGING_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
@@ -57,8 +56,9 @@ class AccessTokenProvider:
                 headers={"content-type": "application/x-www-form-urlencoded"},
                 content=urlencode(form).encode(),
             )
-            return TokenResponse.model_validate_json(response.content)
-        except TRANSPORT_ERRORS as error:
+        except Exception as error:  # pyqwest's errors share no base class.
             raise AccessTokenError(f"OAuth {type(error).__name__}") from None
+        try:
+            return TokenResponse.model_validate_json(response.content)
         except ValidationError:
             raise AccessTokenError(f"OAuth HTTP {response.status}") from None

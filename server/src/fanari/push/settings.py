@@ -20,7 +20,7 @@ class PushSettings(EnvironmentSettings):
     fcm_url: str = Field(default="https://fcm.googleapis.com", pattern=ORIGIN_PATTERN)
     # Trusted in addition to the system's certificate authorities.
     push_ca_file: FilePath | None = None
-    push_timeout_seconds: float = Field(default=10, gt=0)
+    push_timeout_seconds: float = Field(default=10, gt=0, le=15)
     push_subscription_requests_per_minute: int = Field(default=1200, ge=1)
 
     @field_validator("apns_key_file")

@@ -15,15 +15,6 @@ MAX_REQUESTS_IN_FLIGHT = 1000
 MAX_CONNECTIONS = 10
 TRANSPORT_RETRY_DELAY = timedelta(seconds=1)
 
-# pyqwest's errors share no base class.
-TRANSPORT_ERRORS = (
-    ConnectionError,
-    TimeoutError,
-    pyqwest.ReadError,
-    pyqwest.RemoteProtocolError,
-    pyqwest.WriteError,
-)
-
 
 def create_http_client(settings: PushSettings) -> pyqwest.Client:
     transport = pyqwest.HTTPTransport(
@@ -50,19 +41,23 @@ async def send_concurrently(
 ) -> list[SendResult]:
     """Call `send_request` for each token, at most MAX_REQUESTS_IN_FLIGHT at a time.
 
-    A consumer stops at its first timeout, so an unresponsive provider costs one timeout a batch.
-    Tokens that no consumer reached are reported as timed out too.
+    No request starts after a timeout, so an unresponsive provider costs one timeout a batch.
+    The tokens that were not attempted are reported as timed out too.
     """
     results = [build_transport_failure(TimeoutError())] * len(tokens)
     pending_tokens = enumerate(tokens)
+    timed_out = asyncio.Event()
 
     async def consume_tokens() -> None:
         for index, token in pending_tokens:
+            if timed_out.is_set():
+                return
             try:
                 results[index] = await send_request(token)
             except TimeoutError:
-                return
-            except TRANSPORT_ERRORS as error:
+                timed_out.set()
+            # pyqwest's errors share no base class, and one that escaped would log its URL.
+            except Exception as error:
                 results[index] = build_transport_failure(error)
 
     consumer_count = min(MAX_REQUESTS_IN_FLIGHT, len(tokens))
