@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../domain/duration';
 import { getIslandDate, type IslandDate } from '../domain/islandTime';
 
 /** Calls `onTick` at each multiple of `intervalMs`, and when the app returns to the foreground. */
-function subscribeToClock(intervalMs: number, onTick: () => void): () => void {
+export function subscribeToClock(intervalMs: number, onTick: () => void): () => void {
   let timeout: ReturnType<typeof setTimeout>;
 
   function scheduleTick(): void {

@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { useContentClient } from '../services/content/ContentClient';
 import { useServices } from '../services/Services';
-import { resetStores } from '../services/storage/persistedStore';
-import { eraseStorage } from '../services/storage/storageItem';
+import { eraseStorage } from '../services/storage/persistedStore';
 
 interface DeviceData {
   /** Bytes of cached responses. Cached images are not counted. */
@@ -27,7 +26,6 @@ export function useDeviceData(): DeviceData {
   }
 
   async function eraseAll(): Promise<void> {
-    resetStores();
     await Promise.all([clearCache(), eraseStorage(), imageStore.removeAllExcept([])]);
   }
 

@@ -1,4 +1,5 @@
 import type * as models from '../api/generated/models';
+import { createSavedArticle, type SavedArticle } from '../domain/savedArticle';
 
 /** Each built record gets the next `index`, so that ids are unique without being stated. */
 function defineBuilder<Item>(buildDefaults: (index: number) => Item) {
@@ -161,3 +162,7 @@ export const buildAlert = defineBuilder<models.Alert>((index) => ({
   path: '/news',
   createdAt: '2027-06-29T07:00:00Z',
 }));
+
+export const buildSavedArticle = defineBuilder<SavedArticle>(() =>
+  createSavedArticle(buildArticle(), new Date('2027-06-29T07:10:00Z')),
+);

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../domain/details';
 import { escapeHtml, estimateReadingMinutes } from '../../domain/html';
 import type { Story } from '../../domain/savedArticle';
 import { convertToUpperCase } from '../../i18n/convertToUpperCase';
@@ -26,18 +27,18 @@ function renderBadge(label: string, className = ''): string {
 
 function renderHeading({ article, language, now }: ArticleContent): string {
   const t = i18n.getFixedT(language, 'news');
-  const bylineParts = [
+  const byline = joinDetails(
     article.author && `<strong>${escapeHtml(article.author)}</strong>`,
     createFormatter(language).formatDayAndTime(article.publishedAt, now),
     t('article.readingTime', { minutes: estimateReadingMinutes(article.bodyHtml) }),
-  ];
+  );
   return `
     <div class="badges">
       ${article.isBreaking ? renderBadge(t('breaking'), 'breaking') : ''}
       ${renderBadge(article.category)}
     </div>
     <h1 class="headline">${escapeHtml(article.title)}</h1>
-    <p class="byline">${bylineParts.filter(Boolean).join(' · ')}</p>`;
+    <p class="byline">${byline}</p>`;
 }
 
 function renderRelatedArticles({ relatedArticles = [], language, now }: ArticleContent): string {

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Resource } from '../../api/resource';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { BlockState } from './BlockState';
+import { InlineState } from './InlineState';
 import { OfflineBanner } from './OfflineBanner';
+
+const STATE_COMPONENTS = { screen: EmptyState, block: BlockState, inline: InlineState };
 
 interface QueryStateProps<Data> {
   resource: Resource<Data>;
@@ -14,8 +17,8 @@ interface QueryStateProps<Data> {
   empty?: EmptyStateProps;
   /** Replaces the generic text for a record that the server no longer has. */
   withdrawn?: Partial<EmptyStateProps>;
-  /** `block` is for one part of a screen: its states are compact cards. */
-  variant?: 'screen' | 'block';
+  /** A state fills the screen, a card (`block`) or one line (`inline`). */
+  variant?: keyof typeof STATE_COMPONENTS;
   showsOfflineBanner?: boolean;
   children: (data: NonNullable<Data>) => ReactNode;
 }
@@ -32,7 +35,7 @@ export function QueryState<Data>({
   children,
 }: QueryStateProps<Data>): ReactElement {
   const { t } = useTranslation(['network', 'common']);
-  const State = variant === 'screen' ? EmptyState : BlockState;
+  const State = STATE_COMPONENTS[variant];
   const retryAction: EmptyStateProps['action'] = {
     label: t('common:retry'),
     icon: 'refresh',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { DailyInfo, Event } from '../../api/generated/models';
+import { joinDetails } from '../../domain/details';
 import type { Story } from '../../domain/savedArticle';
 import { useIslandDate } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -23,7 +24,6 @@ function EventResult({ event }: { event: Event }): ReactElement {
   const { formatDayAndTime, formatRelativeDay } = useFormatter();
   const today = useIslandDate();
   const formatStart = event.isAllDay ? formatRelativeDay : formatDayAndTime;
-  const details = [formatStart(event.startsAt, today, 'weekdayDayMonth'), event.venue];
 
   return (
     <Card radius="list">
@@ -31,7 +31,7 @@ function EventResult({ event }: { event: Event }): ReactElement {
         icon="calendar"
         tone="accent"
         title={event.title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(formatStart(event.startsAt, today, 'weekdayDayMonth'), event.venue)}
         onPress={() => navigation.navigate('Event', { id: event.id })}
       />
     </Card>

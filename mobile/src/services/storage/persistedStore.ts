@@ -1,15 +1,24 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
 
-import { defineStorageItem, type StorageItem, type StorageItemDefinition } from './storageItem';
+import {
+  defineStorageItem,
+  removeStorageKeys,
+  type StorageItem,
+  type StorageItemDefinition,
+} from './storageItem';
 
 interface StoreLifecycle {
   hydrate(): Promise<void> | void;
   reset(): void;
+  /** The storage key of a store that `eraseStorage` leaves alone. */
+  keptKey?: string;
 }
 
 interface PersistedStoreDefinition<State> extends StorageItemDefinition<State> {
   initialState: NoInfer<State>;
+  /** For state that is needed to finish the erasure, such as a token that the server still has. */
+  isKeptOnErase?: boolean;
 }
 
 const storeLifecycles: StoreLifecycle[] = [];
@@ -26,6 +35,12 @@ export async function hydrateStores(): Promise<void> {
 
 export function resetStores(): void {
   storeLifecycles.forEach((lifecycle) => lifecycle.reset());
+}
+
+/** Resets every store and removes every storage key, except those marked `isKeptOnErase`. */
+export function eraseStorage(): Promise<void> {
+  storeLifecycles.filter(({ keptKey }) => !keptKey).forEach((lifecycle) => lifecycle.reset());
+  return removeStorageKeys((key) => !storeLifecycles.some(({ keptKey }) => keptKey === key));
 }
 
 export function subscribeToWriteFailures(listener: () => void): () => void {
@@ -51,6 +66,7 @@ function createPersistStorage<State>(item: StorageItem<State>): PersistStorage<S
 /** Creates a zustand store of plain data that writes every change to its storage key. */
 export function createPersistedStore<State extends object>({
   initialState,
+  isKeptOnErase = false,
   ...definition
 }: PersistedStoreDefinition<State>): UseBoundStore<StoreApi<State>> {
   const useStore = create<State>()(
@@ -62,6 +78,7 @@ export function createPersistedStore<State extends object>({
   registerStore({
     hydrate: () => useStore.persist.rehydrate(),
     reset: () => useStore.setState(initialState, true),
+    keptKey: isKeptOnErase ? definition.key : undefined,
   });
   return useStore;
 }

@@ -44,7 +44,6 @@ export interface ResponseCache {
 function selectRetainedEntries(entries: StoredEntry[]): StoredEntry[] {
   let totalBytes = 0;
   return entries
-    .filter((entry) => entry.byteCount <= MAX_CACHE_ENTRY_BYTES)
     .sort((first, second) => Date.parse(second.fetchedAt) - Date.parse(first.fetchedAt))
     .slice(0, MAX_CACHE_ENTRY_COUNT)
     .filter((entry) => {
@@ -76,6 +75,9 @@ export function createResponseCache(): ResponseCache {
     countBytes: () => entries.reduce((total, entry) => total + entry.byteCount, 0),
     async set(entry) {
       const newEntry = { ...entry, byteCount: new TextEncoder().encode(entry.json).length };
+      if (newEntry.byteCount > MAX_CACHE_ENTRY_BYTES) {
+        return;
+      }
       const otherEntries = entries.filter(({ key }) => key !== entry.key);
       await replaceEntries(selectRetainedEntries([newEntry, ...otherEntries]));
       if (entries.includes(newEntry)) {

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { defineStorageItem, type StorageFormat, type StorageItem } from './storageItem';
+import {
+  defineStorageItem,
+  removeStorageKeys,
+  type StorageFormat,
+  type StorageItem,
+} from './storageItem';
 
 interface StorageCollectionDefinition<Value> extends StorageFormat<Value> {
   keyPrefix: string;
@@ -11,7 +16,6 @@ export interface StorageCollection<Value> {
   readAll(): Promise<Value[]>;
   write(id: string, value: Value): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Removes the matching keys without reading them, so corrupt values are included. */
   removeMatching(shouldRemove: (id: string) => boolean): Promise<void>;
 }
 
@@ -42,9 +46,9 @@ export function defineStorageCollection<Value>({
     },
     write: (id, value) => getItem(id).write(value),
     remove: (id) => getItem(id).remove(),
-    async removeMatching(shouldRemove) {
-      const ids = (await listIds()).filter(shouldRemove);
-      await Promise.all(ids.map((id) => getItem(id).remove()));
-    },
+    removeMatching: (shouldRemove) =>
+      removeStorageKeys(
+        (key) => key.startsWith(keyPrefix) && shouldRemove(key.slice(keyPrefix.length)),
+      ),
   };
 }

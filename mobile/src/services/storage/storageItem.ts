@@ -51,6 +51,8 @@ export function defineStorageItem<Value>({
   };
 }
 
-export function eraseStorage(): Promise<void> {
-  return AsyncStorage.clear();
+/** Removes the matching keys without reading them, so corrupt values are included. */
+export async function removeStorageKeys(shouldRemove: (key: string) => boolean): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter(shouldRemove);
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
 }
