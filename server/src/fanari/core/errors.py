@@ -8,6 +8,8 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic.alias_generators import to_camel
+from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
@@ -16,25 +18,36 @@ from fanari.core.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
 
+# The limits and names that a client needs to word an error in its own language.
+ErrorValues = dict[str, str | int | float]
+
 
 class FieldError(ApiModel):
     field: str
     code: str
     message: str
+    values: ErrorValues | None = None
 
 
 class ErrorResponse(ApiModel):
     code: str
     detail: str
+    values: ErrorValues | None = None
     field_errors: list[FieldError] | None = None
 
 
 class ApiError(HTTPException):
     def __init__(
-        self, status_code: int, code: str, detail: str, headers: Mapping[str, str] | None = None
+        self,
+        status_code: int,
+        code: str,
+        detail: str,
+        headers: Mapping[str, str] | None = None,
+        values: ErrorValues | None = None,
     ) -> None:
         super().__init__(status_code, detail, headers)
         self.code = code
+        self.values = values
 
 
 class NotFoundError(ApiError):
@@ -59,12 +72,25 @@ def get_error_code(error: HTTPException) -> str:
     if error.status_code == HTTPStatus.NOT_FOUND:
         # The app cancels a reminder on `not_found`, which a wrong API address must not cause.
         return "route_not_found"
+    if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        # The name of this status depends on the Python version.
+        return "content_too_large"
     return HTTPStatus(error.status_code).name.lower()
 
 
 async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-    body = ErrorResponse(code=get_error_code(error), detail=str(error.detail))
+    values = error.values if isinstance(error, ApiError) else None
+    body = ErrorResponse(code=get_error_code(error), detail=str(error.detail), values=values)
     return build_error_response(error.status_code, body, error.headers)
+
+
+def get_constraint_values(error: ErrorDetails) -> ErrorValues:
+    """Return the limits that the input broke, such as `{"maxLength": 1000}`."""
+    return {
+        to_camel(name): value
+        for name, value in error.get("ctx", {}).items()
+        if isinstance(value, str | int | float)
+    }
 
 
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
@@ -72,7 +98,10 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
     for item in error.errors():
         location, *field_path = item["loc"]
         field = ".".join(map(str, field_path)) or location
-        field_errors.append(FieldError(field=field, code=item["type"], message=item["msg"]))
+        values = get_constraint_values(item) or None
+        field_errors.append(
+            FieldError(field=field, code=item["type"], message=item["msg"], values=values)
+        )
     detail = "; ".join(f"{item.field}: {item.message}" for item in field_errors)
     body = ErrorResponse(code="invalid_request", detail=detail, field_errors=field_errors)
     return build_error_response(422, body)

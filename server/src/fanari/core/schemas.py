@@ -14,6 +14,7 @@ from pydantic import (
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
@@ -35,7 +36,11 @@ def remove_null_characters(value: object) -> object:
 
 def validate_year(value: date) -> date:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"year must be from {MIN_YEAR} to {MAX_YEAR}, not {value.year}")
+        raise PydanticCustomError(
+            "year_out_of_range",
+            "year must be from {min_year} to {max_year}, not {year}",
+            {"min_year": MIN_YEAR, "max_year": MAX_YEAR, "year": value.year},
+        )
     return value
 
 
@@ -46,7 +51,9 @@ def convert_to_utc(value: datetime) -> datetime:
 def normalize_public_url(value: str) -> str:
     url = HttpUrl(value)
     if url.username or url.password:
-        raise ValueError("a published URL must not contain credentials")
+        raise PydanticCustomError(
+            "url_has_credentials", "a published URL must not contain credentials"
+        )
     return str(url)
 
 

@@ -1,6 +1,7 @@
 from datetime import datetime
 
 from pydantic import Field, ValidationInfo, field_validator
+from pydantic_core import PydanticCustomError
 
 from fanari.content.record import IdentifiedRecord
 from fanari.core.schemas import PublicUrl, RequiredText, ShortText, UtcDateTime
@@ -27,5 +28,7 @@ class CruiseCall(IdentifiedRecord):
     @classmethod
     def validate_departure(cls, depart_at: datetime, info: ValidationInfo) -> datetime:
         if "arrive_at" in info.data and depart_at < info.data["arrive_at"]:
-            raise ValueError("departAt must not be before arriveAt")
+            raise PydanticCustomError(
+                "departure_before_arrival", "departAt must not be before arriveAt"
+            )
         return depart_at
