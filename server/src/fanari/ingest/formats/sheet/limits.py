@@ -1,0 +1,10 @@
+MAX_SHEET_MEGABYTES = 5
+MAX_SHEET_BYTES = MAX_SHEET_MEGABYTES * 1024 * 1024
+# An XLSX file is a ZIP archive, in which any number of cells can refer to one stored string.
+MAX_UNPACKED_MEGABYTES = 20
+MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * 1024 * 1024
+MAX_WORKSHEETS = 20
+MAX_COLUMNS = 100
+MAX_DATA_ROWS = 5000
+# Rows with content above the header.
+MAX_TITLE_ROWS = 30

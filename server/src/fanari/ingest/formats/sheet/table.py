@@ -1,0 +1,36 @@
+import unicodedata
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from fanari.ingest.formats.sheet.problems import RowLocation
+
+INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\ufeff\x1a"))
+
+
+@dataclass(frozen=True)
+class TextRow:
+    """A row with content. XLSX cells become text too, so that both formats share one parser."""
+
+    location: RowLocation
+    cells: list[str]
+
+
+def clean_cells(cells: Iterable[str]) -> list[str]:
+    return [clean_cell(cell) if cell else "" for cell in cells]
+
+
+def clean_cell(text: str) -> str:
+    visible_text = unicodedata.normalize("NFC", text).translate(INVISIBLE_CHARACTERS)
+    return "\n".join(visible_text.strip().splitlines())
+
+
+def remove_accents(text: str) -> str:
+    decomposed_text = unicodedata.normalize("NFKD", text)
+    return "".join(
+        character for character in decomposed_text if not unicodedata.combining(character)
+    )
+
+
+def normalize_spelling(text: str) -> str:
+    """Drop case, accents, spaces and punctuation: "Flight No." becomes "flightno"."""
+    return "".join(filter(str.isalnum, remove_accents(text).casefold()))
