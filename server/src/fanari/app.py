@@ -5,7 +5,9 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
+from fanari.admin.frontend import mount_backoffice
 from fanari.admin.router import router as admin_router
+from fanari.admin.settings import get_backoffice_settings
 from fanari.alerts.router import router as alerts_router
 from fanari.content.router import router as content_router
 from fanari.core.errors import describe_errors, register_error_handlers
@@ -66,4 +68,7 @@ def create_api(*, cache_timer: Callable[[], float] = time.monotonic) -> FastAPI:
 def create_app() -> FastAPI:
     """Build the application that `fanari serve` runs."""
     configure_logging()
-    return create_api()
+    app = create_api()
+    if build_directory := get_backoffice_settings().backoffice_directory:
+        mount_backoffice(app, build_directory)
+    return app
