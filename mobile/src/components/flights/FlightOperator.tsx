@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Flight } from '../../api/generated/models';
+import { joinDetails } from '../../domain/details';
 import type { ColorName } from '../../theme/colors';
 import { AppText } from '../ui/AppText';
 
@@ -16,7 +17,7 @@ export function FlightOperator({ flight, color }: FlightOperatorProps): ReactEle
 
   return (
     <AppText variant="caption" color={color}>
-      {[flight.flightNo, operator].filter(Boolean).join(' · ')}
+      {joinDetails(flight.flightNo, operator)}
     </AppText>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,15 +7,14 @@ import { getQuakeSeverity } from '../../domain/quakes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { IslandMap } from '../map/IslandMap';
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { QuakeFacts } from './QuakeFacts';
 import { buildQuakePins } from './quakePins';
+import { SafetyLink } from './SafetyLink';
 import { TellFamilyButton } from './TellFamilyButton';
 
 export function QuakeDetail({ quake }: { quake: Quake }): ReactElement {
   const { t } = useTranslation('live');
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const [isMapTouched, setIsMapTouched] = useState(false);
   const line = [ISLAND.mainTown, quake];
@@ -35,15 +33,7 @@ export function QuakeDetail({ quake }: { quake: Quake }): ReactElement {
         />
       </Card>
       <QuakeFacts quake={quake} />
-      <Card>
-        <Row
-          icon="shield-checkmark"
-          tone="success"
-          title={t('safety.title')}
-          subtitle={t('safety.subtitle')}
-          onPress={() => navigation.navigate('EarthquakeSafety')}
-        />
-      </Card>
+      <SafetyLink />
       <TellFamilyButton tone={isStrong ? 'primarySolid' : 'primary'} />
     </ScreenScrollView>
   );

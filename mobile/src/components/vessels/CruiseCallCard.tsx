@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CruiseCall } from '../../api/generated/models';
+import { joinDetails } from '../../domain/details';
 import { hasDeparted, isInPort } from '../../domain/cruiseCalls';
 import { getIslandDate } from '../../domain/islandTime';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -41,7 +42,7 @@ export function CruiseCallCard({ call, now }: { call: CruiseCall; now: Date }): 
           </AppText>
         </View>
         <AppText variant="caption" color="secondary">
-          {[call.line, passengers].filter(Boolean).join(' · ')}
+          {joinDetails(call.line, passengers)}
         </AppText>
       </View>
     </Card>

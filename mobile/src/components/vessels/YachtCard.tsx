@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Yacht } from '../../api/generated/models';
+import { joinDetails } from '../../domain/details';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -29,7 +30,7 @@ export function YachtCard({ yacht, now }: { yacht: Yacht; now: Date }): ReactEle
           <View className="max-w-full flex-row items-center gap-1">
             <Icon name="location" size={14} color="secondary" />
             <AppText variant="caption" color="secondary" className="shrink">
-              {[yacht.area, yacht.flag].filter(Boolean).join(' · ')}
+              {joinDetails(yacht.area, yacht.flag)}
             </AppText>
           </View>
           <AppText variant="caption" color="secondary">

@@ -1,0 +1,26 @@
+import { createFormatter } from '../../i18n/formatter';
+import { buildQuake } from '../../testing/builders';
+import { buildQuakePins } from './quakePins';
+
+function buildPins(magnitudes: number[]) {
+  const quakes = magnitudes.map((magnitude) => buildQuake({ magnitude }));
+  return buildQuakePins(quakes, createFormatter('en'));
+}
+
+test.each([
+  [2.1, { color: 'primaryText', radius: 7, text: undefined }],
+  [4, { color: 'warningSolid', radius: 13, text: undefined }],
+  [4.6, { color: 'dangerSolid', radius: 15, text: '4.6' }],
+])('the pin of magnitude %d is %j', (magnitude, expectedPin) => {
+  expect(buildPins([magnitude])).toMatchObject([expectedPin]);
+});
+
+test('the strongest earthquake is drawn last', () => {
+  expect(buildPins([4.2, 5.8, 4.6]).map((pin) => pin.text)).toEqual(['4.2', '4.6', '5.8']);
+});
+
+test('among 61 earthquakes only a strong one keeps its halo', () => {
+  const pins = buildPins([...Array(60).fill(3), 5.8]);
+
+  expect(pins.filter((pin) => pin.hasHalo)).toMatchObject([{ text: '5.8' }]);
+});
