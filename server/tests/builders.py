@@ -23,11 +23,14 @@ TODAY = date(2027, 6, 29)
 MODELS_BY_SCHEMA = {content.schema: content.model for content in CONTENT_TYPES.values()}
 
 
+def build_row_values(record):
+    return record.model_dump() | {"id": record.get_row_id(), "content_hash": ""}
+
+
 def insert_records(*records, **column_values):
     with open_session() as session:
         for record in records:
-            values = record.model_dump() | {"id": record.get_row_id(), "content_hash": ""}
-            session.add(MODELS_BY_SCHEMA[type(record)](**values | column_values))
+            session.add(MODELS_BY_SCHEMA[type(record)](**build_row_values(record) | column_values))
 
 
 def build_article(**overrides):
