@@ -42,3 +42,9 @@ def test_quake_outside_the_default_period_opens_by_id(client):
     insert_records(build_quake(occurred_at=NOW - timedelta(days=90)))
 
     assert client.get("/quakes/q1").json()["depthKm"] == 12
+
+
+def test_listed_quake_equals_its_detail(client):
+    insert_records(build_quake(occurred_at=NOW + timedelta(milliseconds=890)))
+
+    assert client.get("/quakes").json() == [client.get("/quakes/q1").json()]
