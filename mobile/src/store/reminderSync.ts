@@ -1,3 +1,4 @@
+import { joinDetails } from '../domain/details';
 import { buildEventPath } from '../domain/events';
 import {
   planReminderChanges,
@@ -23,7 +24,7 @@ function buildNotification(reminder: Reminder): LocalNotification {
   return {
     id: reminder.localNotificationId,
     title: i18n.t('events:reminder.notificationTitle', { title: reminder.eventTitle }),
-    body: [formatStart(reminder), reminder.venue].filter(Boolean).join(' · '),
+    body: joinDetails(formatStart(reminder), reminder.venue),
     path: buildEventPath(reminder.eventId),
     notifyAt: reminder.notifyAt,
     // An all-day event starts at midnight, and so does its reminder.

@@ -1,7 +1,5 @@
 import type { NotificationMessage } from '@fanari/mobile/src/services/push/PushGateway';
 
-const VISIBLE_DURATION_MS = 30_000;
-
 const TRAY_ID = 'notification-tray';
 const TRAY_STYLE = 'position: fixed; inset: 8px 8px auto; z-index: 10000; display: grid; gap: 8px';
 const BANNER_STYLE = `
@@ -21,10 +19,11 @@ function createTray(): HTMLElement {
   const tray = createElement('section', TRAY_STYLE);
   tray.id = TRAY_ID;
   tray.ariaLabel = 'System notifications';
+  document.getElementById('root')?.addEventListener('pointerdown', () => tray.replaceChildren());
   return document.body.appendChild(tray);
 }
 
-/** Draws the operating system's banner, outside the app's own element tree. */
+/** Draws the operating system's banner, outside the app. Touching the app dismisses it. */
 export function showNotificationBanner(
   { title, body }: NotificationMessage,
   onTap: () => void,
@@ -41,5 +40,4 @@ export function showNotificationBanner(
   });
 
   (document.getElementById(TRAY_ID) ?? createTray()).prepend(banner);
-  setTimeout(() => banner.remove(), VISIBLE_DURATION_MS);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Event } from '../../api/generated/models';
+import { joinDetails } from '../../domain/details';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../ui/AppText';
 import { CategoryBadge } from './CategoryBadge';
@@ -48,7 +49,7 @@ export function EventSummary({ event, marker }: EventSummaryProps): ReactElement
           {event.title}
         </AppText>
         <AppText variant="caption" color="secondary" numberOfLines={2}>
-          {[time, event.venue].filter(Boolean).join(' · ')}
+          {joinDetails(time, event.venue)}
         </AppText>
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../domain/details';
 import { useDeviceData } from '../../hooks/useDeviceData';
 import { useFormatter } from '../../hooks/useFormatter';
 import { triggerHaptic } from '../../services/haptics';
@@ -44,7 +45,7 @@ export function DataSettings(): ReactElement {
           icon="layers"
           tone="neutral"
           title={t('cache.title')}
-          subtitle={`${cacheSizeText} · ${t('cache.subtitle')}`}
+          subtitle={joinDetails(cacheSizeText, t('cache.subtitle'))}
           onPress={() => reportOutcome(clearCache(), 'cache')}
         />
         <Row

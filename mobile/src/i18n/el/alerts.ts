@@ -11,14 +11,6 @@ export const alerts: Translation<typeof english> = {
     message: 'Δεν στάλθηκε καμία ειδοποίηση τις τελευταίες 7 ημέρες.',
   },
   invitation: { title: 'Μάθετέ το πρώτοι', message: 'Ειδοποιήσεις ακόμη και με το Fanari κλειστό' },
-  kinds: {
-    breaking: 'Έκτακτο',
-    quakes: 'Σεισμός',
-    cruise: 'Κρουαζιέρα',
-    topBeach: 'Κορυφαία παραλία',
-    eventsAll: 'Νέα εκδήλωση',
-    unknown: 'Ειδοποίηση',
-  },
   permission: {
     title: 'Οι ειδοποιήσεις του Fanari είναι ανενεργές',
     message: 'Οι επιλογές σας διατηρούνται και θα ισχύσουν μόλις επιτρέψετε τις ειδοποιήσεις.',

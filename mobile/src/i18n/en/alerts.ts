@@ -5,14 +5,6 @@ export const alerts = {
   period: 'Every alert of the last 7 days, including those you haven’t turned on.',
   empty: { title: 'A quiet week', message: 'No alerts were sent in the last 7 days.' },
   invitation: { title: 'Be the first to know', message: 'Get alerts even when Fanari is closed' },
-  kinds: {
-    breaking: 'Breaking',
-    quakes: 'Earthquake',
-    cruise: 'Cruise',
-    topBeach: 'Top beach',
-    eventsAll: 'New event',
-    unknown: 'Alert',
-  },
   permission: {
     title: 'Notifications are off for Fanari',
     message: 'Your choices are kept, and start working once you allow notifications.',

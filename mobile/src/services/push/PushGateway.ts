@@ -1,5 +1,5 @@
+import type { Topic } from '../../api/generated/models';
 import type { ChannelId } from '../../config/notificationChannels';
-import type { Topic } from '../../domain/topics';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
