@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../testing/render';
 
+jest.useFakeTimers();
+
 test('the app starts on Home', async () => {
   await renderApp();
 

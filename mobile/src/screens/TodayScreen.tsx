@@ -7,6 +7,7 @@ import { WeatherSection } from '../components/today/WeatherSection';
 import { Screen } from '../components/ui/Screen';
 import { ScreenScrollView } from '../components/ui/ScreenScrollView';
 import { StackHeader } from '../components/ui/StackHeader';
+import { useIsNarrow } from '../components/ui/useIsNarrow';
 import { useIslandDate } from '../hooks/useClock';
 import { useDailyArchive, useDailyInfo } from '../hooks/useDailyInfo';
 import { useFormatter } from '../hooks/useFormatter';
@@ -16,6 +17,7 @@ import { useWeather } from '../hooks/useWeather';
 export function TodayScreen(): ReactElement {
   const { formatDate } = useFormatter();
   const today = useIslandDate();
+  const isNarrow = useIsNarrow();
   const refreshScreen = useRefreshScreen();
   const weather = useWeather();
   const dailyInfo = useDailyInfo();
@@ -23,7 +25,7 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title={formatDate(today, 'full')} />
+      <StackHeader title={formatDate(today, isNarrow ? 'weekdayDayMonth' : 'full')} />
       <OfflineBanner resources={[weather, dailyInfo, archive]} />
       <ScreenScrollView onRefresh={refreshScreen}>
         <WeatherSection resource={weather} />

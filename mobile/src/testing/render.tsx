@@ -11,8 +11,10 @@ import { createContentClient } from '../services/content/ContentClient';
 import type { Services } from '../services/Services';
 import { setLanguage } from '../store/preferencesStore';
 import { createFakeServices } from './createFakeServices';
+import type { FakeApi } from './fakeApi';
 
 interface RenderOptions {
+  api?: FakeApi;
   services?: Partial<Services>;
   language?: Language;
 }
@@ -26,8 +28,8 @@ interface RenderAppOptions extends RenderOptions {
 
 const Stack = createNativeStackNavigator();
 
-async function prepareProviders({ services: overrides, language }: RenderOptions) {
-  const services = createFakeServices(overrides);
+async function prepareProviders({ api, services: overrides, language }: RenderOptions) {
+  const services = createFakeServices({ ...(api && { apiClient: api.apiClient }), ...overrides });
   const contentClient = createContentClient(services.apiClient);
   await contentClient.cache.restore();
   if (language) {

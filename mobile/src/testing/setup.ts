@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 import { i18n } from '../i18n/i18n';
 import { resetStores } from '../services/storage/persistedStore';
@@ -29,6 +30,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(async () => {
+  AppState.currentState = 'active';
   resetStores();
   useToastStore.setState(useToastStore.getInitialState());
   onlineManager.setOnline(true);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Camera } from '../../api/generated/models';
 import { useStreamStatus } from '../../hooks/useStreamStatus';
 import { useServices } from '../../services/Services';
+import { RemoteImage } from '../ui/RemoteImage';
 import { CameraControls } from './CameraControls';
 import { CameraOfflineState } from './CameraOfflineState';
 import { ConnectingIndicator } from './ConnectingIndicator';
@@ -36,7 +37,12 @@ export function CameraStream({ camera, isLandscape }: CameraStreamProps): ReactE
           accessibilityLabel={t('streamLabel', { name: camera.name })}
           onStatusChange={setStatus}
         />
-        {status === 'loading' && <ConnectingIndicator />}
+        {status === 'loading' && (
+          <>
+            <RemoteImage url={camera.thumbUrl} className="absolute inset-0 opacity-40" />
+            <ConnectingIndicator />
+          </>
+        )}
       </View>
       <CameraControls
         isPlaying={status === 'playing'}

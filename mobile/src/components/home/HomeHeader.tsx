@@ -17,13 +17,14 @@ export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const today = useIslandDate();
   const islandName = ISLAND.name[useLanguage()];
-  const titleVariant = useIsNarrow() ? 'title' : 'display';
+  const isNarrow = useIsNarrow();
+  const titleVariant = isNarrow ? 'title' : 'display';
 
   return (
     <View className="pt-2">
       <View className="flex-row items-end gap-2">
         <AppText variant="cardTitle" weight="medium" color="secondary" className="flex-1">
-          {formatDate(today, 'full')}
+          {formatDate(today, isNarrow ? 'weekdayDayMonth' : 'full')}
         </AppText>
         <IconButton
           icon="notifications-outline"

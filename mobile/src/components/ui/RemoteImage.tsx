@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { Icon, type IconName } from './Icon';
 
 const FADE_DURATION_MS = 300;
@@ -26,12 +27,14 @@ export function RemoteImage({
   'aria-label': label = '',
   children,
 }: RemoteImageProps): ReactElement {
-  const [failedUrl, setFailedUrl] = useState<string>();
+  // A failure holds for one URL and one connection state, so reconnecting retries the image.
+  const attemptKey = `${useIsOnline()} ${url}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
   const isMotionReduced = useReducedMotion();
 
   return (
     <View className={clsx('overflow-hidden bg-muted', className)} style={style}>
-      {url && url !== failedUrl ? (
+      {url && attemptKey !== failedAttemptKey ? (
         <Image
           source={url}
           recyclingKey={url}
@@ -39,7 +42,8 @@ export function RemoteImage({
           accessibilityLabel={label}
           transition={isMotionReduced ? 0 : FADE_DURATION_MS}
           style={StyleSheet.absoluteFill}
-          onError={() => setFailedUrl(url)}
+          onLoad={() => setFailedAttemptKey(undefined)}
+          onError={() => setFailedAttemptKey(attemptKey)}
         />
       ) : (
         (fallback ?? (
