@@ -41,22 +41,23 @@ class ApnsSender:
         self, notification: Notification, tokens: Sequence[str], *, now: datetime
     ) -> list[SendResult]:
         payload = encode_within_limit(notification, encode_payload)
-        headers = pyqwest.Headers(
-            {
-                "authorization": f"bearer {self.get_provider_token(now)}",
-                "apns-topic": self.credentials.bundle_id,
-                "apns-push-type": "alert",
-                "apns-priority": "10",
-                "apns-collapse-id": notification.collapse_id,
-                "apns-expiration": str(int(notification.expires_at.timestamp())),
-            }
-        )
+        headers = pyqwest.Headers(self.build_headers(notification, now))
 
         async def send_request(token: str) -> SendResult:
             url = f"{self.url}/3/device/{token}"
             return classify_response(await self.client.post(url, headers, payload))
 
         return await send_concurrently(send_request, tokens)
+
+    def build_headers(self, notification: Notification, now: datetime) -> dict[str, str]:
+        return {
+            "authorization": f"bearer {self.get_provider_token(now)}",
+            "apns-topic": self.credentials.bundle_id,
+            "apns-push-type": "alert",
+            "apns-priority": "10",
+            "apns-collapse-id": notification.collapse_id,
+            "apns-expiration": str(int(notification.expires_at.timestamp())),
+        }
 
     def get_provider_token(self, now: datetime) -> str:
         if now >= self.renew_token_at:
