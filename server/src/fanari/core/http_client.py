@@ -72,7 +72,7 @@ class HttpClient:
             raise FetchError(FetchErrorCode.PRIVATE_ADDRESS, str(error)) from None
         except (httpx2.ConnectError, OSError) as error:
             raise FetchError(FetchErrorCode.UNREACHABLE, f"connection failed: {error}") from None
-        except (httpx2.HTTPError, httpx2.InvalidURL) as error:
+        except (httpx2.HTTPError, httpx2.InvalidURL, UnicodeError) as error:
             message = f"response is incomplete or malformed ({type(error).__name__})"
             raise FetchError(FetchErrorCode.UNREACHABLE, message) from None
 

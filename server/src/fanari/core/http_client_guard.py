@@ -14,6 +14,8 @@ import httpx2
 # The last 32 bits of these addresses are the IPv4 address that they reach.
 IPV4_EMBEDDING_NETWORKS = [IPv6Network(text) for text in ("::/96", "::ffff:0:0/96", "64:ff9b::/96")]
 
+VALID_PORTS = range(65536)
+
 Resolver = Callable[[str], list[str]]
 
 # asyncio.run waits for its default executor, so a stalled DNS query there outlasts the deadline.
@@ -56,6 +58,9 @@ class GuardedTransport(httpx2.AsyncHTTPTransport):
         self.resolver = resolver
 
     async def handle_async_request(self, request: httpx2.Request) -> httpx2.Response:
+        # A redirect or a playlist can name any port, and httpx2 does not check its range.
+        if (request.url.port or 0) not in VALID_PORTS:
+            raise httpx2.InvalidURL(f"invalid port={request.url.port}")
         host = request.url.raw_host.decode()
         loop = asyncio.get_running_loop()
         addresses = await loop.run_in_executor(resolver_executor, self.resolver, host)

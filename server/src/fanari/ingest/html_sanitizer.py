@@ -78,7 +78,7 @@ def find_source_url(element: LexborNode, base_url: str) -> str | None:
 def replace_embed_with_link(embed: LexborNode, base_url: str) -> None:
     urls = (find_source_url(element, base_url) for element in [embed, *embed.css("source")])
     url = next(filter(None, urls), None)
-    if url is None:
+    if url is None or is_tracking_pixel(embed, url):
         # An <object> may wrap an <embed>, which is a link by now.
         for link in embed.css("a")[:1]:
             embed.insert_before(link)
@@ -100,8 +100,8 @@ def rewrite_image(image: LexborNode, base_url: str) -> None:
         image.attrs["src"] = url
 
 
-def is_tracking_pixel(image: LexborNode, url: str) -> bool:
-    attributes = image.attributes
+def is_tracking_pixel(element: LexborNode, url: str) -> bool:
+    attributes = element.attributes
     return bool(
         PIXEL_DIMENSION.fullmatch(attributes.get("width") or "")
         or PIXEL_DIMENSION.fullmatch(attributes.get("height") or "")

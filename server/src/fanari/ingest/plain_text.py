@@ -18,7 +18,8 @@ def convert_html_to_text(content: str) -> str:
     for selector, separator in LINE_BREAKS.items():
         for element in body.css(selector):
             element.insert_after(separator)
-    lines = (" ".join(line.split()) for line in body.text().splitlines())
+    text = unicodedata.normalize("NFC", body.text())
+    lines = (" ".join(line.split()) for line in text.splitlines())
     return re.sub(r"\n{3,}", "\n\n", "\n".join(lines)).strip()
 
 

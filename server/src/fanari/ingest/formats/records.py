@@ -1,5 +1,6 @@
 """The API's own JSON: an array of records, or a single one."""
 
+from fanari.content.content_types import CONTENT_TYPES
 from fanari.content.record import SINGLETON_ID
 from fanari.content.record_type import RecordType
 from fanari.ingest.batch import RecordBatch
@@ -32,7 +33,7 @@ def parse_array(items: list[object], context: ParseContext) -> RecordBatch:
     for item_number, item in enumerate(items, start=1):
         label = f"item {item_number}"
         if isinstance(item, dict):
-            add_item(batch, item, label=label, context=context)
+            add_item(batch, replace_null_text(item, context), label=label, context=context)
         else:
             skip_item(batch, label, "item is not a JSON object")
     batch.coverage = infer_coverage(batch, context)
@@ -41,8 +42,15 @@ def parse_array(items: list[object], context: ParseContext) -> RecordBatch:
 
 def parse_object(item: dict[str, object], context: ParseContext) -> RecordBatch:
     batch = RecordBatch()
-    add_item(batch, item, label="object", context=context)
+    add_item(batch, replace_null_text(item, context), label="object", context=context)
     if batch.skipped_items:
         reason = batch.skipped_items[0].reason
         raise FormatError(f"object is not a record of type {context.record_type}: {reason}")
     return batch
+
+
+def replace_null_text(item: dict[str, object], context: ParseContext) -> dict[str, object]:
+    """Databases export absent text, such as a private jet's airline, as null."""
+    model_fields = CONTENT_TYPES[context.record_type].schema.model_fields.values()
+    text_keys = {model_field.alias for model_field in model_fields if model_field.annotation is str}
+    return {key: "" if value is None and key in text_keys else value for key, value in item.items()}

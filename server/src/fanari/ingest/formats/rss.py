@@ -77,7 +77,10 @@ def get_html(text_element: FeedElement) -> str:
 
 
 def get_body_html(entry: FeedElement) -> str:
-    # feedparser also lists an image's caption as content, so the longest candidate is taken.
+    for content in entry.get("content", []):
+        if "html" in content.get("type", "") and content.get("value"):
+            return get_html(content)
+    # Plain-text content may be only an image's caption, which feedparser also lists as content.
     candidates = [*entry.get("content", []), entry.get("summary_detail", {})]
     return max(map(get_html, candidates), key=len)
 
@@ -91,7 +94,7 @@ def list_image_urls(entry: FeedElement, body_html: str, page_url: str) -> list[s
     images = [
         attachment
         for attachment in attachments
-        if (attachment.get("medium") or attachment.get("type") or "").startswith("image")
+        if (attachment.get("medium") or attachment.get("type") or "image").startswith("image")
     ]
     images += entry.get("media_thumbnail", [])
     body_image_url = find_first_image_url(sanitize_html(body_html, base_url=page_url))

@@ -23,8 +23,9 @@ from fanari.ingest.identity import derive_series_id
 from fanari.ingest.plain_text import convert_html_to_text
 
 CATEGORY_OPTION = "category"
+MAX_CAUSE_LENGTH = 100
 PRIVATE_CLASSES = {"PRIVATE", "CONFIDENTIAL"}
-FOLDED_LINE_BREAK = re.compile(rb"\r?\n[ \t]")
+FOLDED_LINE_BREAK = re.compile(rb"(\r\n|\r|\n)[ \t]")
 # A description is HTML only if it has a known tag: plain text may hold "<name@example.com>".
 HTML_TAG = re.compile(r"</?(a|b|br|div|em|h[1-6]|html-blob|i|li|p|span|strong|u)[\s/>]", re.I)
 # What icalendar, recurring-ical-events and dateutil raise for malformed input.
@@ -58,7 +59,8 @@ def parse_icalendar(content: bytes, context: ParseContext) -> RecordBatch:
 
 def parse_calendar(content: bytes) -> Component:
     # Lines are unfolded before decoding, because some exporters fold inside a UTF-8 sequence.
-    text = decode_text(FOLDED_LINE_BREAK.sub(b"", content)).strip()
+    lines = FOLDED_LINE_BREAK.sub(b"", content).splitlines()
+    text = decode_text(b"\n".join(line.rstrip() for line in lines)).strip()
     if not text.upper().startswith("BEGIN:VCALENDAR"):
         raise FormatError("content does not start with BEGIN:VCALENDAR")
     if not text.upper().endswith("END:VCALENDAR"):
@@ -67,7 +69,9 @@ def parse_calendar(content: bytes) -> Component:
         # Given text instead of bytes, icalendar may open it as a path.
         return Calendar.from_ical(text.encode())
     except MALFORMED_INPUT_ERRORS as error:
-        raise FormatError(f"calendar is malformed ({type(error).__name__})") from error
+        # The rest of the message quotes the line, which may hold the calendar's secret URL.
+        cause = str(error).partition(":")[0][:MAX_CAUSE_LENGTH]
+        raise FormatError(f"calendar is malformed: {cause!r}") from error
 
 
 def get_series_id(component: Component) -> str:
