@@ -5,7 +5,7 @@ import type { Palette } from '../../src/theme/colors';
 import land from '../data/land.geojson';
 import { LandLayer } from './LandLayer';
 import { convertToLatLng } from './markers';
-import { createPinLayers, findTouchedPin } from './pins';
+import { calculatePinRect, createPinLayers, findTouchedPin } from './pins';
 import { arrangeTownLabels, createTownLayers } from './townLabels';
 import { createViewport } from './viewport';
 
@@ -47,6 +47,11 @@ function applyColors(colors: Palette): void {
   baseLayers.clearLayers().addLayer(new LandLayer(colors));
 }
 
+function updateLabels(): void {
+  const pinRects = currentScene?.pins.map((pin) => calculatePinRect(map, pin)) ?? [];
+  arrangeTownLabels(map.getZoom(), pinRects);
+}
+
 function drawScene(scene: MapScene): void {
   const { colors, language, pins, line } = scene;
   if (JSON.stringify(colors) !== JSON.stringify(currentScene?.colors)) {
@@ -70,12 +75,12 @@ function drawScene(scene: MapScene): void {
   ]) {
     sceneLayers.addLayer(layer);
   }
-  arrangeTownLabels(map);
+  updateLabels();
 }
 
-map.on('moveend', () => arrangeTownLabels(map));
+map.on('moveend', updateLabels);
 // A label's width changes when the font has loaded.
-document.fonts.addEventListener('loadingdone', () => arrangeTownLabels(map));
+document.fonts.addEventListener('loadingdone', updateLabels);
 
 map.on('click', ({ containerPoint }) => {
   const pin = findTouchedPin(map, currentScene?.pins ?? [], containerPoint);

@@ -51,6 +51,11 @@ export function createPinLayers(pins: MapPin[], colors: Palette): Layer[] {
   ];
 }
 
+export function calculatePinRect(map: Map, pin: MapPin): DOMRect {
+  const { x, y } = map.latLngToContainerPoint(convertToLatLng(pin));
+  return new DOMRect(x - pin.radius, y - pin.radius, pin.radius * 2, pin.radius * 2);
+}
+
 /** Returns the topmost pin under `touchPoint`, or else the nearest within `TOUCH_RADIUS`. */
 export function findTouchedPin(map: Map, pins: MapPin[], touchPoint: Point): MapPin | undefined {
   const candidates = pins

@@ -1,4 +1,4 @@
-import { DomUtil, GeoJSON, type Layer, type Map } from 'leaflet';
+import { DomUtil, GeoJSON, type Layer } from 'leaflet';
 
 import type { MapScene } from '../../src/components/map/mapMessages';
 import towns from '../data/towns.geojson';
@@ -30,7 +30,8 @@ function positionCaption(caption: HTMLElement, obstacles: DOMRect[]): boolean {
   for (const side of ['right', 'left']) {
     caption.dataset.side = side;
     const bounds = caption.getBoundingClientRect();
-    const isClipped = bounds.left < 0 || bounds.right > innerWidth;
+    const isClipped =
+      bounds.left < 0 || bounds.top < 0 || bounds.right > innerWidth || bounds.bottom > innerHeight;
     if (!isClipped && !obstacles.some((obstacle) => hasOverlap(bounds, obstacle))) {
       return true;
     }
@@ -45,13 +46,19 @@ export function createTownLayers(language: MapScene['language']): Layer[] {
   });
 }
 
-/** Shows the towns of the current zoom whose names cover neither a pin nor a larger town. */
-export function arrangeTownLabels(map: Map): void {
+/**
+ * Shows the towns of `zoom`. A name never covers other text, and covers one of `pinRects` only if
+ * neither side of its town is free.
+ */
+export function arrangeTownLabels(zoom: number, pinRects: DOMRect[]): void {
   const obstacles = [...document.querySelectorAll(OBSTACLE_SELECTOR)].map((element) =>
     element.getBoundingClientRect(),
   );
   for (const { minZoom, element, caption } of labels) {
-    const isVisible = Math.round(map.getZoom()) >= minZoom && positionCaption(caption, obstacles);
+    const isVisible =
+      Math.round(zoom) >= minZoom &&
+      (positionCaption(caption, [...obstacles, ...pinRects]) ||
+        positionCaption(caption, obstacles));
     element.style.visibility = isVisible ? 'visible' : 'hidden';
     if (isVisible) {
       obstacles.push(element.getBoundingClientRect(), caption.getBoundingClientRect());

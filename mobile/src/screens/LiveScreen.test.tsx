@@ -33,9 +33,9 @@ const CLOCK_CHANGES = [
   },
 ];
 
-async function renderAtTime(now: string, path: string, { apiClient }: FakeApi) {
+async function renderAtTime(now: string, path: string, api: FakeApi) {
   jest.useFakeTimers({ now: new Date(now) });
-  await renderApp({ path, services: { apiClient } });
+  await renderApp({ path, api });
 }
 
 describe.each([

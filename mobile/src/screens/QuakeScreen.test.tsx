@@ -16,8 +16,8 @@ const QUAKE = buildQuake({
 
 function renderQuake(id: string) {
   jest.useFakeTimers({ now: new Date('2027-06-29T10:00:00Z') });
-  const { apiClient } = createFakeApi({ '/quakes/q46': QUAKE });
-  return renderApp({ path: `/quakes/${id}`, services: { apiClient } });
+  const api = createFakeApi({ '/quakes/q46': QUAKE });
+  return renderApp({ path: `/quakes/${id}`, api });
 }
 
 test('the detail gives the time, epicentre, distance and depth', async () => {

@@ -13,7 +13,7 @@ const EARLIER_FLIGHT = buildFlight({
 
 async function renderFlights(flights: Flight[]) {
   const api = createFakeApi({ '/flights': flights });
-  await renderApp({ path: '/live/flights', services: { apiClient: api.apiClient } });
+  await renderApp({ path: '/live/flights', api });
   await advanceSeconds(0);
   return api;
 }

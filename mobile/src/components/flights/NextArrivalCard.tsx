@@ -30,18 +30,18 @@ function ArrivalSummary({ flight }: { flight: Flight }): ReactElement {
   }
 
   return (
-    <View className="flex-row items-end gap-3">
-      <View className="flex-1">
-        <AppText variant="heading" weight="semibold" color="white">
+    <View>
+      <View className="flex-row items-end gap-3">
+        <AppText variant="heading" weight="semibold" color="white" className="flex-1">
           {flight.origin}
         </AppText>
-        <FlightOperator flight={flight} color="white" />
-      </View>
-      <View className="max-w-[50%] items-end">
         <AppText variant="heading" weight="semibold" color="white" isTabular>
           {formatTime(getArrivalMs(flight))}
         </AppText>
-        <AppText variant="caption" color="white" className="text-right">
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <FlightOperator flight={flight} color="white" />
+        <AppText variant="caption" color="white">
           {formatPunctuality()}
         </AppText>
       </View>

@@ -13,7 +13,7 @@ const FLIGHTS = [
 
 async function renderTile(flights = FLIGHTS) {
   const api = createFakeApi({ '/flights': flights });
-  await renderWithProviders(<NextArrivalTile />, { services: { apiClient: api.apiClient } });
+  await renderWithProviders(<NextArrivalTile />, { api });
   await advanceSeconds(0);
   return api;
 }

@@ -69,6 +69,9 @@ export function LatestQuakeTile(): ReactElement {
           </View>
         )}
       </QueryState>
+      {latestQuake.data === null && (
+        <StaleBadge resource={latestQuake} className="mt-2 self-center" />
+      )}
     </View>
   );
 }

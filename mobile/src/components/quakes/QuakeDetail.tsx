@@ -13,6 +13,8 @@ import { buildQuakePins } from './quakePins';
 import { SafetyLink } from './SafetyLink';
 import { TellFamilyButton } from './TellFamilyButton';
 
+const ISLAND_ZOOM = 9;
+
 export function QuakeDetail({ quake }: { quake: Quake }): ReactElement {
   const { t } = useTranslation('live');
   const formatter = useFormatter();
@@ -29,6 +31,7 @@ export function QuakeDetail({ quake }: { quake: Quake }): ReactElement {
           pins={buildQuakePins([quake], formatter)}
           line={line}
           focus={line}
+          maxFocusZoom={ISLAND_ZOOM}
           onTouchChange={setIsMapTouched}
         />
       </Card>

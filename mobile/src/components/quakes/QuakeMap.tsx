@@ -10,7 +10,7 @@ import { IslandMap } from '../map/IslandMap';
 import { Card } from '../ui/Card';
 import { buildQuakePins } from './quakePins';
 
-const WHOLE_ISLAND_ZOOM = 8.5;
+const OVERVIEW_ZOOM = 8.5;
 
 interface QuakeMapProps {
   quakes: Quake[];
@@ -31,7 +31,7 @@ export function QuakeMap({ quakes, onTouchChange }: QuakeMapProps): ReactElement
         className="h-60"
         pins={pins}
         focus={focus}
-        maxFocusZoom={WHOLE_ISLAND_ZOOM}
+        maxFocusZoom={OVERVIEW_ZOOM}
         onPinPress={(id) => navigation.navigate('Quake', { id })}
         onTouchChange={onTouchChange}
       />

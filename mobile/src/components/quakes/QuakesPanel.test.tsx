@@ -12,7 +12,7 @@ const QUAKES = [
 ];
 
 async function renderQuakes(api = createFakeApi({ '/quakes': QUAKES })) {
-  await renderApp({ path: '/live/earthquakes', services: { apiClient: api.apiClient } });
+  await renderApp({ path: '/live/earthquakes', api });
   await advanceSeconds(0);
   return api;
 }

@@ -13,7 +13,8 @@ const PIN_COLORS: Record<QuakeSeverity, ColorName> = {
 const RADIUS_PER_MAGNITUDE = 3.2;
 const MIN_RADIUS = 4.5;
 const MAX_SPARSE_QUAKE_COUNT = 60;
-const DENSE_RADIUS_SCALE = 0.55;
+const DENSE_FULL_SIZE_PIN_COUNT = 3;
+const DENSE_RADIUS_SCALE = 0.35;
 
 /** Returns the pins in drawing order, with the strongest earthquake last. */
 export function buildQuakePins(quakes: Quake[], { formatNumber }: Formatter): MapPin[] {
@@ -22,9 +23,9 @@ export function buildQuakePins(quakes: Quake[], { formatNumber }: Formatter): Ma
 
   return [...quakes]
     .sort((first, second) => first.magnitude - second.magnitude)
-    .map(({ id, lat, lon, magnitude }) => {
+    .map(({ id, lat, lon, magnitude }, index) => {
       const severity = getQuakeSeverity(magnitude);
-      const isReduced = isDense && severity !== 'strong';
+      const isReduced = isDense && index < quakes.length - DENSE_FULL_SIZE_PIN_COUNT;
       const radius = Math.max(MIN_RADIUS, magnitude * RADIUS_PER_MAGNITUDE);
       return {
         id,
@@ -33,7 +34,7 @@ export function buildQuakePins(quakes: Quake[], { formatNumber }: Formatter): Ma
         color: PIN_COLORS[severity],
         radius: Math.ceil(isReduced ? radius * DENSE_RADIUS_SCALE : radius),
         hasHalo: !isReduced,
-        text: severity === 'strong' ? formatNumber(magnitude, 1) : undefined,
+        text: severity === 'strong' && !isReduced ? formatNumber(magnitude, 1) : undefined,
       };
     });
 }

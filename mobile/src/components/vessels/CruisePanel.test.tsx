@@ -21,7 +21,7 @@ const CALLS_BY_WEEK: Record<string, unknown[]> = {
 async function renderCruiseWeek() {
   jest.useFakeTimers({ now: new Date('2027-06-29T10:00:00Z') });
   const api = createFakeApi({ '/cruise': ({ week }) => CALLS_BY_WEEK[String(week)] });
-  await renderApp({ path: '/cruise', services: { apiClient: api.apiClient } });
+  await renderApp({ path: '/cruise', api });
   await screen.findByText('Ionian Aurora');
   return api;
 }

@@ -8,8 +8,8 @@ import { YachtsPanel } from './YachtsPanel';
 
 async function renderYacht(overrides: Partial<Yacht>) {
   jest.useFakeTimers({ now: new Date('2027-06-29T10:00:00Z') });
-  const { apiClient } = createFakeApi({ '/yachts': [buildYacht(overrides)] });
-  await renderWithProviders(<YachtsPanel />, { services: { apiClient } });
+  const api = createFakeApi({ '/yachts': [buildYacht(overrides)] });
+  await renderWithProviders(<YachtsPanel />, { api });
 }
 
 test('a card gives the length, area, flag and last sighting', async () => {
