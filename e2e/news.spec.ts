@@ -1,6 +1,7 @@
 import { buildArticle } from '@fanari/fixture-server/src/builders';
 import type { FrameLocator, Page } from '@playwright/test';
 
+import { swipeLeft } from './support/gestures';
 import { expect, test } from './support/test';
 
 const LEAD_TITLE = 'Argostoli waterfront reopens after two years of works';
@@ -66,10 +67,7 @@ test('a saved article is deleted by a swipe and restored by Undo', async ({ page
   await saveStoryAndOpenSaved(page, LEAD_TITLE);
   const row = page.getByRole('button', { name: 'Saved today' });
 
-  await row.hover({ position: { x: 300, y: 40 } });
-  await page.mouse.down();
-  await page.mouse.move(120, 110, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(row);
   await page.getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('No saved articles yet')).toBeVisible();
 

@@ -1,5 +1,5 @@
 import { ISLAND } from '../config/island';
-import { DAY_MS, MINUTE_MS } from './duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './duration';
 
 /** A `Date`, an ISO 8601 timestamp with an offset, or milliseconds since the epoch. */
 export type Instant = Date | string | number;
@@ -9,7 +9,7 @@ export type IslandDate = string;
 
 const ISLAND_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
-const wallClockFormat = new Intl.DateTimeFormat('en-GB', {
+const wallClockFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: ISLAND.timeZone,
   year: 'numeric',
   month: '2-digit',
@@ -22,10 +22,16 @@ const wallClockFormat = new Intl.DateTimeFormat('en-GB', {
 const offsetMsByUtcDay = new Map<number, number>();
 
 function calculateOffsetMs(epochMs: number): number {
-  const wallClock = wallClockFormat
-    .format(epochMs)
-    .replace(/^(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)$/, '$3-$2-$1T$4:$5:00Z');
-  return Date.parse(wallClock) - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
+  const parts = wallClockFormat.formatToParts(epochMs);
+
+  function readPart(type: Intl.DateTimeFormatPartTypes): number {
+    return Number(parts.find((part) => part.type === type)?.value);
+  }
+
+  const dateMs = Date.UTC(readPart('year'), readPart('month') - 1, readPart('day'));
+  // Some engines write the first hour of the day as 24.
+  const timeMs = (readPart('hour') % 24) * HOUR_MS + readPart('minute') * MINUTE_MS;
+  return dateMs + timeMs - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
 }
 
 function getOffsetMsAtUtcMidnight(utcDay: number): number {

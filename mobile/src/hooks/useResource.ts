@@ -41,7 +41,7 @@ function useOutcomeAsResource<Data>(
 
   return useMemo(() => {
     const status = getStatus({ snapshot, error, isLive });
-    const { body, entry } = (status === 'ready' && snapshot) || {};
+    const { body, entry }: Partial<Snapshot<Data>> = status === 'ready' ? { ...snapshot } : {};
     const updatedAt = isLive ? entry?.dataUpdatedAt : entry?.fetchedAt;
     return {
       status,
@@ -85,9 +85,10 @@ export function useRecordResource<Item extends { id: string }>(
 }
 
 export function usePagedResource<Item>(endpoint: PagedEndpoint<Item>): PagedResource<Item> {
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     ...buildPagedQuery(useContentClient(), endpoint),
-    enabled: useIsFocused(),
+    enabled: isFocused,
   });
 
   const pages = query.data?.pages;
@@ -103,10 +104,11 @@ export function usePagedResource<Item>(endpoint: PagedEndpoint<Item>): PagedReso
 
   const { hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
   const loadMore = useCallback(() => {
-    if (hasNextPage && !isFetchingNextPage) {
+    // A hidden list can measure zero height, and then reports its end after every page.
+    if (isFocused && hasNextPage && !isFetchingNextPage) {
       void fetchNextPage();
     }
-  }, [hasNextPage, isFetchingNextPage, fetchNextPage]);
+  }, [isFocused, hasNextPage, isFetchingNextPage, fetchNextPage]);
 
   const error = isFetchNextPageError ? null : query.error;
   return {

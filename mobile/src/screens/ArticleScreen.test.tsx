@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { extractText } from '../domain/html';
 import { createSavedArticle } from '../domain/savedArticle';
 import type { Services } from '../services/Services';
 import { setAppearance } from '../store/preferencesStore';
@@ -22,7 +23,8 @@ function openArticle(
 ) {
   return renderApp({
     path: '/articles/ferry',
-    services: { apiClient: api.apiClient, ...services },
+    api,
+    services,
   });
 }
 
@@ -43,11 +45,10 @@ test('a link opens the article with its byline and body', async () => {
   await openArticle();
   await loadPage();
 
-  expect(getPageState().sections).toMatchObject({
-    hero: expect.stringContaining(ARTICLE.imageUrl!),
-    heading: expect.stringContaining('<strong>News desk</strong> · Today, 10:00 · 1 min read'),
-    story: '<p>No sailings.</p>',
-  });
+  const { hero, heading, story } = getPageState().sections;
+  expect(hero).toContain(ARTICLE.imageUrl);
+  expect(extractText(heading)).toBe('Local Ferry strike News desk · Today, 10:00 · 1 min read');
+  expect(story).toBe('<p>No sailings.</p>');
 });
 
 test('markup in any field other than the body stays text', async () => {

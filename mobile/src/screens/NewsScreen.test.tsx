@@ -11,7 +11,7 @@ const FULL_PAGE = Array.from({ length: 20 }, () => buildArticle());
 const FERRY_STORY = buildArticle({ title: 'Ferry strike', category: 'Travel' });
 
 async function openNews(api: FakeApi = createFakeApi({ '/articles': [FERRY_STORY] })) {
-  await renderApp({ path: '/news', services: { apiClient: api.apiClient } });
+  await renderApp({ path: '/news', api });
 }
 
 async function scrollToEnd() {

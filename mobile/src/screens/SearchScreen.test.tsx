@@ -26,7 +26,7 @@ async function openSearch() {
   await saveArticle(buildSavedArticle({ articleId: 'harvest' }));
   const api = createFakeApi();
   api.failAll();
-  await renderApp({ path: '/search', services: { apiClient: api.apiClient } });
+  await renderApp({ path: '/search', api });
   return api;
 }
 

@@ -155,7 +155,7 @@ export const buildWeather = defineBuilder<models.Weather>(() => ({
 }));
 
 export const buildAlert = defineBuilder<models.Alert>((index) => ({
-  id: index,
+  id: `alert-${index}`,
   topic: 'breaking',
   title: `Alert ${index}`,
   body: 'The details.',

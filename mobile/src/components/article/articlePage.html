@@ -90,6 +90,9 @@
         color: var(--secondary);
         font-size: 0.765rem;
       }
+      .byline span {
+        white-space: nowrap;
+      }
       .byline strong {
         color: var(--foreground);
       }
@@ -149,13 +152,14 @@
       }
       table {
         border-collapse: collapse;
+        line-height: 1.4;
         font-variant-numeric: tabular-nums;
       }
       /* The excess width makes a narrow table fill the column. A wide one scrolls. */
       th,
       td {
         width: 100vw;
-        padding: 8px 12px;
+        padding: 10px 12px;
         border-bottom: 1px solid var(--border);
         text-align: left;
       }

@@ -29,8 +29,8 @@ function renderHeading({ article, language, now }: ArticleContent): string {
   const t = i18n.getFixedT(language, 'news');
   const byline = joinDetails(
     article.author && `<strong>${escapeHtml(article.author)}</strong>`,
-    createFormatter(language).formatDayAndTime(article.publishedAt, now),
-    t('article.readingTime', { minutes: estimateReadingMinutes(article.bodyHtml) }),
+    `<span>${createFormatter(language).formatDayAndTime(article.publishedAt, now)}</span>`,
+    `<span>${t('article.readingTime', { minutes: estimateReadingMinutes(article.bodyHtml) })}</span>`,
   );
   return `
     <div class="badges">

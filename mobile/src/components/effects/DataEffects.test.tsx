@@ -19,8 +19,7 @@ async function openNews() {
   const setAppState = mockAppState();
   const api = createFakeApi({ '/podcasts': [buildPodcast({ id: 'voices' })] });
   const changeFeed = createFakeChangeFeed();
-  const services = { apiClient: api.apiClient, changeFeed };
-  await renderApp({ path: '/news', services, effects: <DataEffects /> });
+  await renderApp({ path: '/news', api, services: { changeFeed }, effects: <DataEffects /> });
   await screen.findByText('No stories yet');
   api.respond('/articles', [buildArticle({ title: 'Ferry strike' })]);
   return { api, changeFeed, setAppState };

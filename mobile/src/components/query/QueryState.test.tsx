@@ -34,7 +34,7 @@ function flushRequests() {
 }
 
 async function launchApp(api: FakeApi) {
-  await renderWithProviders(<Flights />, { services: { apiClient: api.apiClient } });
+  await renderWithProviders(<Flights />, { api });
   await flushRequests();
 }
 

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { DailyInfo, Event } from '../../api/generated/models';
-import { joinDetails } from '../../domain/details';
 import type { Story } from '../../domain/savedArticle';
 import { useIslandDate } from '../../hooks/useClock';
-import { useFormatter } from '../../hooks/useFormatter';
+import { EventCard } from '../events/EventCard';
 import { StoryCard } from '../news/StoryCard';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -18,25 +17,6 @@ export type SearchResult = { key: string } & (
   | { type: 'event'; event: Event }
   | { type: 'word'; dailyInfo: DailyInfo }
 );
-
-function EventResult({ event }: { event: Event }): ReactElement {
-  const navigation = useNavigation();
-  const { formatDayAndTime, formatRelativeDay } = useFormatter();
-  const today = useIslandDate();
-  const formatStart = event.isAllDay ? formatRelativeDay : formatDayAndTime;
-
-  return (
-    <Card radius="list">
-      <Row
-        icon="calendar"
-        tone="accent"
-        title={event.title}
-        subtitle={joinDetails(formatStart(event.startsAt, today, 'weekdayDayMonth'), event.venue)}
-        onPress={() => navigation.navigate('Event', { id: event.id })}
-      />
-    </Card>
-  );
-}
 
 function WordResult({
   dailyInfo: { date, word, meaning },
@@ -77,7 +57,7 @@ export function SearchResultRow({ result, terms }: SearchResultRowProps): ReactE
         </StoryCard>
       );
     case 'event':
-      return <EventResult event={result.event} />;
+      return <EventCard event={result.event} />;
     case 'word':
       return <WordResult dailyInfo={result.dailyInfo} />;
   }
