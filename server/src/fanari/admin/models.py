@@ -48,10 +48,7 @@ class StaffRow(SQLAlchemyBaseUserTableUUID, Base):
 class StaffSessionRow(SQLAlchemyBaseAccessTokenTable[UUID], Base):
     __tablename__ = "staff_sessions"
 
-    # The base class annotates this attribute as a plain UUID for type checkers.
-    user_id: Mapped[UUID] = mapped_column(  # type: ignore[assignment]
-        ForeignKey("staff.id", ondelete="CASCADE")
-    )
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("staff.id", ondelete="CASCADE"))
 
 
 class AttemptCounterRow(Base):

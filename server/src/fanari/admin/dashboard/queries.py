@@ -13,6 +13,8 @@ from fanari.push.schemas import PushPlatform
 from fanari.push.settings import get_push_settings
 from fanari.push.subscriptions import count_subscribers_by_topic
 
+RECENT_ALERT_COUNT = 20
+
 
 def find_offline_cameras(session: Session) -> list[OfflineCamera]:
     cameras = session.scalars(select_visible_rows(CameraRow).order_by(CameraRow.name))
@@ -40,5 +42,5 @@ def build_dashboard(session: Session, *, now: datetime) -> Dashboard:
             TopicSubscribers(topic=topic, subscriber_count=count)
             for topic, count in count_subscribers_by_topic(session).items()
         ],
-        recent_alerts=find_alert_reports(session, now=now),
+        recent_alerts=find_alert_reports(session, now=now, limit=RECENT_ALERT_COUNT),
     )

@@ -1,7 +1,6 @@
 """Derives each record type's request and response models from its one schema."""
 
-from dataclasses import dataclass
-from typing import Any
+from typing import Annotated, Any
 
 from pydantic import Field, create_model
 from pydantic.alias_generators import to_camel
@@ -16,33 +15,28 @@ from fanari.core.schemas import ApiModel
 from fanari.ingest.formats.parsing import MEDIA_FIELDS
 
 
-@dataclass(frozen=True)
-class ApiModels:
-    draft: type[Record]
-    stored: type[StoredRecord]
-    page: type[ApiModel]
-
-
-def build_api_models(editable: EditableType) -> ApiModels:
-    schema = editable.schema
-    # A subclass keeps the schema's validators, and these overrides remove a field from it.
+def build_draft_model(schema: type[Record]) -> type[Record]:
+    # A subclass keeps the schema's validators, and these overrides remove fields from it.
     removed_fields: dict[str, Any] = {
-        name: (SkipJsonSchema[Any], Field(default=None, exclude=True))
+        name: Annotated[Any, SkipJsonSchema(), Field(default=None, exclude=True)]
         for name in schema.model_fields
         if name in ASSIGNED_FIELDS
     }
-    draft = create_model(f"{schema.__name__}Draft", __base__=schema, **removed_fields)
-    stored: Any = create_model(
-        f"Stored{schema.__name__}", __base__=editable.state_schema, record=schema
-    )
-    page = create_model(
-        f"{stored.__name__}Page", __base__=ApiModel, items=list[stored], total_count=int
-    )
-    return ApiModels(draft, stored, page)
+    return create_model(f"{schema.__name__}Draft", __base__=schema, **removed_fields)
+
+
+def build_stored_model(editable: EditableType) -> type[StoredRecord]:
+    schema = editable.schema
+    return create_model(f"Stored{schema.__name__}", __base__=editable.state_schema, record=schema)
+
+
+def build_page_model(stored_model: Any) -> type[ApiModel]:
+    name = f"{stored_model.__name__}Page"
+    return create_model(name, __base__=ApiModel, items=list[stored_model], total_count=int)
 
 
 def describe_row(editable: EditableType, row: ContentRow) -> dict[str, object]:
-    """Return the fields of the type's `stored` model."""
+    """Return the fields of the model that `build_stored_model` builds."""
     derived_values = {
         "record": editable.schema.model_validate(row),
         "insecure_url_fields": [

@@ -5,7 +5,12 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from fanari.admin.editor import CurrentEditor
-from fanari.admin.records.api_models import build_api_models, describe_row
+from fanari.admin.records.api_models import (
+    build_draft_model,
+    build_page_model,
+    build_stored_model,
+    describe_row,
+)
 from fanari.admin.records.editable_types import EDITABLE_TYPES, EditableType
 from fanari.admin.records.editing import RecordWriter
 from fanari.admin.records.queries import find_row_page, get_row
@@ -21,12 +26,14 @@ router = APIRouter(prefix="/records")
 
 
 def add_record_routes(editable: EditableType) -> None:
-    models = build_api_models(editable)
+    draft_model = build_draft_model(editable.schema)
+    stored_model = build_stored_model(editable)
+    page_model = build_page_model(stored_model)
     type_name = editable.schema.__name__
     list_path = f"/{editable.record_type}"
     item_path = f"{list_path}/{{record_id}}"
 
-    @router.get(list_path, operation_id=f"list{type_name}Records", response_model=models.page)
+    @router.get(list_path, operation_id=f"list{type_name}Records", response_model=page_model)
     def list_records(query: Annotated[RecordQuery, Query()], now: CurrentTime) -> object:
         with open_session() as session:
             rows, total_count = find_row_page(session, editable, query, now=now)
@@ -35,7 +42,7 @@ def add_record_routes(editable: EditableType) -> None:
     @router.get(
         item_path,
         operation_id=f"get{type_name}Record",
-        response_model=models.stored,
+        response_model=stored_model,
         responses=describe_errors(404),
     )
     def get_record(record_id: RecordId) -> object:
@@ -46,11 +53,11 @@ def add_record_routes(editable: EditableType) -> None:
         list_path,
         operation_id=f"create{type_name}Record",
         status_code=201,
-        response_model=models.stored,
+        response_model=stored_model,
         responses=describe_errors(409),
     )
     def create_record(
-        draft: models.draft,  # type: ignore[name-defined]
+        draft: draft_model,  # type: ignore[valid-type]
         editor: CurrentEditor,
         now: CurrentTime,
     ) -> object:
@@ -62,13 +69,13 @@ def add_record_routes(editable: EditableType) -> None:
     @router.put(
         item_path,
         operation_id=f"update{type_name}Record",
-        response_model=models.stored,
+        response_model=stored_model,
         responses=describe_errors(404, 409),
     )
     def update_record(
         record_id: RecordId,
         version: Version,
-        draft: models.draft,  # type: ignore[name-defined]
+        draft: draft_model,  # type: ignore[valid-type]
         editor: CurrentEditor,
         now: CurrentTime,
     ) -> object:

@@ -6,7 +6,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends
-from fastapi_users import FastAPIUsers
+from fastapi_users import BaseUserManager, FastAPIUsers
 from fastapi_users.authentication import AuthenticationBackend, CookieTransport
 from fastapi_users.authentication.strategy import DatabaseStrategy, Strategy
 from fastapi_users_db_sqlalchemy.access_token import SQLAlchemyAccessTokenDatabase
@@ -19,6 +19,16 @@ from fanari.core.errors import ApiError
 
 SESSION_COOKIE_NAME = "fanari_session"
 SESSION_LIFETIME = timedelta(days=14)
+
+
+class SessionStore(DatabaseStrategy[StaffRow, UUID, Any]):
+    async def read_token(
+        self, token: str | None, user_manager: BaseUserManager[StaffRow, UUID]
+    ) -> StaffRow | None:
+        # A cookie can encode U+0000, which PostgreSQL refuses in a query parameter.
+        if token is None or not token.isprintable():
+            return None
+        return await super().read_token(token, user_manager)
 
 
 async def provide_async_session() -> AsyncIterator[AsyncSession]:
@@ -35,7 +45,7 @@ async def build_staff_manager(session: AccountSession) -> StaffManager:
 
 async def build_session_strategy(session: AccountSession) -> Strategy[StaffRow, UUID]:
     database = SQLAlchemyAccessTokenDatabase[Any](session, StaffSessionRow)
-    return DatabaseStrategy(database, lifetime_seconds=int(SESSION_LIFETIME.total_seconds()))
+    return SessionStore(database, lifetime_seconds=int(SESSION_LIFETIME.total_seconds()))
 
 
 def build_backend(*, is_cookie_secure: bool) -> AuthenticationBackend[StaffRow, UUID]:

@@ -29,7 +29,7 @@ from fanari.ingest.formats.sheet.problems import (
 from fanari.ingest.formats.sheet.table import TextRow, clean_cells
 
 ZIP_SIGNATURE = b"PK\x03\x04"
-EMPTY_ROW = (EMPTY_CELL,) * MAX_COLUMNS
+EMPTY_ROW_CELLS = {EMPTY_CELL}
 WORKBOOK_TOO_LARGE = build_problem(
     SheetProblemCode.WORKBOOK_TOO_LARGE, {"maxMegabytes": MAX_UNPACKED_MEGABYTES}
 )
@@ -67,7 +67,7 @@ def read_rows(worksheet: Any) -> Iterator[TextRow]:
     rows = worksheet.iter_rows(max_row=MAX_ROW, max_col=MAX_COLUMNS)
     with report_damaged_workbook():
         for row_number, row in enumerate(rows, start=1):
-            if row == EMPTY_ROW:
+            if set(row) == EMPTY_ROW_CELLS:
                 continue
             raw_cells = [format_cell(cell.value, cell.number_format) for cell in row]
             character_count += sum(map(len, raw_cells))
