@@ -103,13 +103,14 @@ def test_two_workers_send_each_token_once(busy_worker, start_command, mocks):
 
 
 def test_alert_created_while_redis_is_down_is_sent_when_it_returns(
-    start_command, subscribe_token, redis_server, mocks
+    start_command, subscribe_token, redis_server, mocks, log_path
 ):
     start_command(*SINGLE_PROCESS_WORKER)
     insert_subscriptions(1, topic=Topic.BREAKING)
     publish_breaking_news()
     wait_for_delivery()
     kill_process_group(redis_server.process)
+    wait_until(lambda: "Couldn't apply scheduled task" in log_path.read_text())
 
     subscribe_token("subscribed-during-outage")
     publish_quake()

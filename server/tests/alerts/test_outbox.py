@@ -4,7 +4,7 @@ from contextlib import suppress
 import pytest
 
 from fanari.alerts.drafts import build_quake_alert
-from fanari.alerts.outbox import add_alert
+from fanari.alerts.outbox import add_alerts
 from fanari.alerts.templates import ENGLISH
 from fanari.core.database import open_session
 from fanari.core.redis_client import build_redis_key, get_redis_client
@@ -25,19 +25,19 @@ def list_used_queues():
 def test_concurrent_transactions_create_one_alert():
     def commit_alert(draft):
         with open_session() as session:
-            return add_alert(session, draft, now=NOW)
+            return add_alerts(session, [draft], now=NOW)
 
     with ThreadPoolExecutor(8) as executor:
         results = list(executor.map(commit_alert, [DRAFT] * 8))
 
-    assert results.count(True) == 1
+    assert results.count(["quake-q1"]) == 1
 
 
 def test_rolled_back_transaction_leaves_no_alert_and_no_task():
     subscribe_tokens("t1")
 
     with suppress(RuntimeError), open_session() as session:
-        add_alert(session, DRAFT, now=NOW)
+        add_alerts(session, [DRAFT], now=NOW)
         raise RuntimeError
 
     assert (load_alert_ids(), list_used_queues()) == ([], [])

@@ -81,11 +81,13 @@ def test_top_beach_alerts_when_it_replaces_another(previous, expected):
     ],
 )
 def test_quiet_hours_are_22_to_8_island_time(topic, instant, expected):
-    assert rules.should_deliver_quietly(topic, now=datetime.fromisoformat(instant)) is expected
+    now = datetime.fromisoformat(instant)
+
+    assert rules.should_deliver_quietly(topic, is_first_of_write=True, now=now) is expected
 
 
 @pytest.mark.parametrize("topic", [Topic.QUAKES, Topic.BREAKING])
 def test_urgent_alert_has_sound_at_night(topic):
     night = datetime.fromisoformat("2027-06-29T03:00:00+03:00")
 
-    assert not rules.should_deliver_quietly(topic, now=night)
+    assert not rules.should_deliver_quietly(topic, is_first_of_write=True, now=night)

@@ -39,7 +39,7 @@ class ShardRow(Base):
     # The ids that have had no attempt yet. The end is exclusive.
     next_subscription_id: Mapped[int] = mapped_column(BigInteger)
     end_subscription_id: Mapped[int] = mapped_column(BigInteger)
-    # When the scheduler enqueues the shard: a retry is due, or its task is presumed lost.
+    # From this time on, dispatch_shards enqueues a task for the shard.
     resume_at: Mapped[dt.datetime]
 
     alert: Mapped[AlertRow] = relationship()

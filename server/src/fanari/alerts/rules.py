@@ -8,7 +8,7 @@ from fanari.content.quakes.schemas import Quake
 from fanari.content.vessels.schemas import CruiseCall
 from fanari.core.geography import Bounds
 from fanari.core.island import ISLAND_TIME_ZONE
-from fanari.push.topics import URGENT_TOPICS, Topic
+from fanari.push.topics import EVENT_TOPIC_PREFIX, URGENT_TOPICS, Topic
 
 ALERT_MAGNITUDE_THRESHOLD = 4.0
 MAX_ALERT_AGE = timedelta(hours=2)
@@ -51,6 +51,8 @@ def should_evaluate_top_beach(now: datetime) -> bool:
     return now.astimezone(ISLAND_TIME_ZONE).time() >= TOP_BEACH_EVALUATION_TIME
 
 
-def should_deliver_quietly(topic: Topic, *, now: datetime) -> bool:
+def should_deliver_quietly(topic: Topic, *, is_first_of_write: bool, now: datetime) -> bool:
+    if topic.startswith(EVENT_TOPIC_PREFIX) and not is_first_of_write:
+        return True
     is_daytime = QUIET_HOURS_END <= now.astimezone(ISLAND_TIME_ZONE).time() < QUIET_HOURS_START
     return topic not in URGENT_TOPICS and not is_daytime

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from fanari.alerts.fan_out.tasks import resume_fan_outs
+from fanari.alerts.fan_out.tasks import build_dispatch_task
 from fanari.alerts.triggers import create_time_based_alerts
 from fanari.core.clock import get_current_time
 from fanari.core.database import open_session
@@ -14,8 +14,5 @@ def create_due_alerts() -> None:
 
 
 schedule_periodic_task(create_due_alerts.s(), timedelta(seconds=10))
-
-# Each queue resumes its own shards, so urgent alerts do not depend on the default worker.
 for queue_name in QueueName:
-    resume_task = resume_fan_outs.s(queue_name.value).set(queue=queue_name.value)
-    schedule_periodic_task(resume_task, timedelta(seconds=2))
+    schedule_periodic_task(build_dispatch_task(queue_name), timedelta(seconds=2))

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from fanari.alerts import drafts, rules
 from fanari.alerts.drafts import AlertDraft
 from fanari.alerts.models import EventListingRow
-from fanari.alerts.outbox import add_alert
+from fanari.alerts.outbox import add_alerts
 from fanari.alerts.templates import get_templates
 from fanari.alerts.top_beach import evaluate_top_beach, lock_top_beach
 from fanari.content.articles.models import ArticleRow
@@ -52,21 +52,14 @@ def create_alerts(
             alert_drafts = evaluate_top_beach(session, row) if row and row.id in changed_ids else []
         case _:
             return []
-
-    alert_ids: list[str] = []
-    for draft in alert_drafts:
-        follows_event_alert = record_type is RecordType.EVENTS and len(alert_ids) > 0
-        if add_alert(session, draft, now=now, is_quiet=follows_event_alert):
-            alert_ids.append(draft.id)
-    return alert_ids
+    return add_alerts(session, alert_drafts, now=now)
 
 
 def create_time_based_alerts(session: Session, *, now: datetime) -> None:
     alert_drafts = draft_cruise_alerts(session, now)
     if rules.should_evaluate_top_beach(now) and (row := lock_top_beach(session, now=now)):
         alert_drafts += evaluate_top_beach(session, row)
-    for draft in alert_drafts:
-        add_alert(session, draft, now=now)
+    add_alerts(session, alert_drafts, now=now)
 
 
 def select_rows_by_id(model: type[RowT], ids: Collection[str]) -> Select[tuple[RowT]]:

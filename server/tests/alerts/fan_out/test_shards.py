@@ -5,12 +5,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from fanari.alerts.fan_out.shards import (
-    CLAIM_TIMEOUT,
-    claim_shard,
-    find_resumable_shards,
-    split_range,
-)
+from fanari.alerts.fan_out.shards import claim_shard, find_due_shards, split_range
 from fanari.core.database import open_session
 from fanari.push.topics import Topic
 from tests.alerts.helpers import publish_records
@@ -24,9 +19,9 @@ def _pending_quake_alert(database):
     publish_records(build_quake(magnitude=5))
 
 
-def load_resumable_shards(topic=Topic.QUAKES, now=NOW + CLAIM_TIMEOUT):
+def load_due_shards(topic=Topic.QUAKES, now=NOW):
     with open_session() as session:
-        return find_resumable_shards(session, [topic], now=now)
+        return find_due_shards(session, [topic], now=now)
 
 
 @given(start=st.integers(1, 1000), length=st.integers(1, 200), part_count=st.integers(1, 64))
@@ -38,7 +33,7 @@ def test_split_range_covers_each_id_once(start, length, part_count):
 
 @pytest.mark.usefixtures("_pending_quake_alert")
 def test_claimed_shard_cannot_be_claimed_again():
-    shard_id = load_resumable_shards()[0].id
+    shard_id = load_due_shards()[0].id
 
     with open_session() as first_session, open_session() as second_session:
         assert claim_shard(first_session, shard_id) is not None
@@ -46,11 +41,11 @@ def test_claimed_shard_cannot_be_claimed_again():
 
 
 @pytest.mark.usefixtures("_pending_quake_alert")
-def test_unclaimed_shard_is_resumed_after_the_claim_timeout():
-    assert load_resumable_shards(now=NOW + CLAIM_TIMEOUT - timedelta(seconds=1)) == []
-    assert load_resumable_shards(now=NOW + CLAIM_TIMEOUT) != []
+def test_shard_is_due_from_its_creation():
+    assert load_due_shards(now=NOW - timedelta(seconds=1)) == []
+    assert load_due_shards(now=NOW) != []
 
 
 @pytest.mark.usefixtures("_pending_quake_alert")
-def test_shard_of_another_topic_is_not_resumed():
-    assert load_resumable_shards(topic=Topic.CRUISE) == []
+def test_shard_of_another_topic_is_not_found():
+    assert load_due_shards(topic=Topic.CRUISE) == []

@@ -1,18 +1,19 @@
 import hashlib
 from collections.abc import Callable
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import uvloop
 from sqlalchemy.orm import Session
 
 from fanari.alerts.fan_out.batches import count_remaining_recipients, find_next_retry, take_batch
 from fanari.alerts.fan_out.results import increment_counts, record_results
-from fanari.alerts.fan_out.shards import CLAIM_TIMEOUT
 from fanari.alerts.models import AlertRow, ShardRow
 from fanari.push.notification import Notification
 from fanari.push.sender import PushSender
 
 COLLAPSE_ID_LENGTH = 32
+# After this long, the task for a shard's next batch is presumed lost.
+CLAIM_TIMEOUT = timedelta(seconds=3)
 
 
 def advance_shard(

@@ -1,7 +1,7 @@
 """A shard is claimed with a row lock, which PostgreSQL releases when its worker dies."""
 
 from collections.abc import Collection
-from datetime import datetime, timedelta
+from datetime import datetime
 from itertools import pairwise
 
 from sqlalchemy import func, select, text
@@ -13,30 +13,24 @@ from fanari.push.models import SubscriptionRow
 from fanari.push.schemas import PushPlatform
 from fanari.push.topics import Topic
 
-# An enqueued shard that no worker has claimed after this long is enqueued again.
-CLAIM_TIMEOUT = timedelta(seconds=3)
 
-
-def create_shards(session: Session, alert: AlertRow) -> list[ShardRow]:
+def create_shards(session: Session, alert: AlertRow) -> None:
     id_bounds = select(func.min(SubscriptionRow.id), func.max(SubscriptionRow.id))
     first_id, last_id = session.execute(id_bounds).one()
     if first_id is None:
-        return []
+        return
     shard_count = get_alert_settings().alert_shards_per_platform
-    shards = [
+    session.add_all(
         ShardRow(
             alert=alert,
             platform=platform,
             next_subscription_id=id_range.start,
             end_subscription_id=id_range.stop,
-            resume_at=alert.created_at + CLAIM_TIMEOUT,
+            resume_at=alert.created_at,
         )
         for id_range in split_range(range(first_id, last_id + 1), shard_count)
         for platform in PushPlatform
-    ]
-    session.add_all(shards)
-    session.flush()
-    return shards
+    )
 
 
 def split_range(ids: range, part_count: int) -> list[range]:
@@ -52,7 +46,7 @@ def claim_shard(session: Session, shard_id: int) -> ShardRow | None:
     return session.get(ShardRow, shard_id, with_for_update={"skip_locked": True})
 
 
-def find_resumable_shards(
+def find_due_shards(
     session: Session, topics: Collection[Topic], *, now: datetime
 ) -> list[ShardRow]:
     statement = (

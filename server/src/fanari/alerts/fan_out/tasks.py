@@ -1,7 +1,10 @@
+from typing import Any
+
+from celery.canvas import Signature
 from sqlalchemy.orm import Session
 
 from fanari.alerts.fan_out.delivery import advance_shard
-from fanari.alerts.fan_out.shards import claim_shard, find_resumable_shards
+from fanari.alerts.fan_out.shards import claim_shard, find_due_shards
 from fanari.alerts.models import ShardRow
 from fanari.core.clock import get_current_time
 from fanari.core.database import open_session
@@ -31,9 +34,14 @@ def send_next_batch(shard_id: int) -> None:
 
 
 @celery_app.task
-def resume_fan_outs(queue_name: str) -> None:
-    """Enqueue the shards that have a retry due, or whose task was lost with a worker or Redis."""
+def dispatch_shards(queue_name: str) -> None:
+    """Enqueue the shards that are new, have a retry due, or whose task was lost."""
     topics = [topic for topic in Topic if get_queue_name(topic) == queue_name]
     with open_session() as session:
-        for shard in find_resumable_shards(session, topics, now=get_current_time()):
+        for shard in find_due_shards(session, topics, now=get_current_time()):
             enqueue_shard_after_commit(session, shard)
+
+
+def build_dispatch_task(queue_name: QueueName) -> "Signature[Any]":
+    # Each queue dispatches its own shards, so urgent alerts do not depend on the default worker.
+    return dispatch_shards.s(queue_name.value).set(queue=queue_name.value)
