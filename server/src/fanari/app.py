@@ -10,11 +10,12 @@ from fanari.admin.router import router as admin_router
 from fanari.admin.settings import get_backoffice_settings
 from fanari.alerts.router import router as alerts_router
 from fanari.content.router import router as content_router
+from fanari.core.body_limit import BodyLimitErrorMiddleware
 from fanari.core.errors import describe_errors, register_error_handlers
 from fanari.core.health import router as health_router
 from fanari.core.logging_config import configure_logging
 from fanari.core.response_cache import ResponseCacheMiddleware
-from fanari.live.router import router as live_router
+from fanari.live.middleware import LiveMiddleware, run_broadcaster
 from fanari.push.router import router as push_router
 
 MAX_REQUEST_BODY_BYTES = 1024 * 1024
@@ -47,17 +48,20 @@ def create_api(*, cache_timer: Callable[[], float] = time.monotonic) -> FastAPI:
         docs_url=None,
         redoc_url=None,
         generate_unique_id_function=lambda route: to_camel(route.name),
+        lifespan=run_broadcaster,
         max_body_size=MAX_REQUEST_BODY_BYTES,
         redirect_slashes=False,
         responses=describe_errors(422, 503),
         separate_input_output_schemas=False,
     )
     register_error_handlers(app)
+    # The last middleware added runs first, so a cached read never reaches this one.
+    app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(
         ResponseCacheMiddleware, path_prefixes=PUBLIC_READ_PREFIXES, timer=cache_timer
     )
+    app.add_middleware(LiveMiddleware)
     app.include_router(health_router)
-    app.include_router(live_router)
     app.include_router(push_router)
     app.include_router(content_router)
     app.include_router(alerts_router)

@@ -72,9 +72,6 @@ def get_error_code(error: HTTPException) -> str:
     if error.status_code == HTTPStatus.NOT_FOUND:
         # The app cancels a reminder on `not_found`, which a wrong API address must not cause.
         return "route_not_found"
-    if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
-        # The name of this status depends on the Python version.
-        return "content_too_large"
     return HTTPStatus(error.status_code).name.lower()
 
 

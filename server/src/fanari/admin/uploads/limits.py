@@ -1,8 +1,6 @@
 from dataclasses import dataclass
 
-from fastapi import UploadFile
-
-from fanari.core.errors import ApiError
+from fastapi import HTTPException, UploadFile
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
@@ -22,6 +20,5 @@ class FileSizeLimit:
     def read_file(self, file: UploadFile) -> bytes:
         content = file.file.read(self.max_bytes + 1)
         if len(content) > self.max_bytes:
-            # The same code as FastAPI's own refusal of a body past `max_body_bytes`.
-            raise ApiError(413, "content_too_large", f"file exceeds max_bytes={self.max_bytes}")
+            raise HTTPException(413)
         return content

@@ -8,7 +8,6 @@ from typing import Any
 from zipfile import ZipFile
 
 from openpyxl import load_workbook
-from openpyxl.cell.read_only import EMPTY_CELL
 from openpyxl.styles.numbers import is_datetime
 from openpyxl.utils.datetime import MAC_EPOCH
 from openpyxl.utils.escape import unescape
@@ -29,7 +28,6 @@ from fanari.ingest.formats.sheet.problems import (
 from fanari.ingest.formats.sheet.table import TextRow, clean_cells
 
 ZIP_SIGNATURE = b"PK\x03\x04"
-EMPTY_ROW_CELLS = {EMPTY_CELL}
 WORKBOOK_TOO_LARGE = build_problem(
     SheetProblemCode.WORKBOOK_TOO_LARGE, {"maxMegabytes": MAX_UNPACKED_MEGABYTES}
 )
@@ -63,11 +61,14 @@ def read_worksheets(content: bytes) -> list[Iterator[TextRow]]:
 
 def read_rows(worksheet: Any) -> Iterator[TextRow]:
     character_count = 0
+    empty_row = None
     # Explicit bounds, because some programs store wrong dimensions in the file.
     rows = worksheet.iter_rows(max_row=MAX_ROW, max_col=MAX_COLUMNS)
     with report_damaged_workbook():
         for row_number, row in enumerate(rows, start=1):
-            if set(row) == EMPTY_ROW_CELLS:
+            # One object stands for all the absent rows, which can be a million.
+            if row is empty_row or all(cell.value is None for cell in row):
+                empty_row = row
                 continue
             raw_cells = [format_cell(cell.value, cell.number_format) for cell in row]
             character_count += sum(map(len, raw_cells))
