@@ -126,6 +126,6 @@ export async function runWithStack(
     await callback(stack);
   } finally {
     await stack.processes.stopProcesses();
-    await fixtureServer.close();
+    fixtureServer.close();
   }
 }

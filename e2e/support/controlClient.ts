@@ -1,14 +1,8 @@
 import type { FaultMode, FaultTarget } from '@fanari/fixture-server/src/faults';
 import type { CaughtMail } from '@fanari/fixture-server/src/mailCatcher';
+import type { ReceivedPush } from '@fanari/fixture-server/src/push/receivedPush';
 import type { RadioConnections } from '@fanari/fixture-server/src/streams/radioStream';
 import { expect } from '@playwright/test';
-
-interface ReceivedPush {
-  token: string;
-  title: string;
-  body: string;
-  path: string;
-}
 
 /** The fixture server's control routes. */
 export class ControlClient {
@@ -59,7 +53,7 @@ export class ControlClient {
   async resetState(): Promise<void> {
     await this.setFault('api', 'none');
     await this.setFault('sources', 'none');
-    for (const resource of ['records', 'mail', 'radio-connections']) {
+    for (const resource of ['records', 'mail', 'pushes', 'radio-connections']) {
       await this.sendRequest('DELETE', `/control/${resource}`);
     }
   }

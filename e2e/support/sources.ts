@@ -75,10 +75,10 @@ export class Sources {
     const listResults = (): Promise<PollResult[]> =>
       queryDatabase(
         this.databaseUrl,
-        `SELECT CASE WHEN last_error_at >= $2 THEN last_error END AS error,
+        `SELECT CASE WHEN failing_since IS NOT NULL THEN last_error END AS error,
                 skipped_items AS "skippedItems"
          FROM sources
-         WHERE record_type = ANY($1) AND greatest(last_success_at, last_error_at) >= $2`,
+         WHERE record_type = ANY($1) AND next_poll_at > $2 AND leased_until IS NULL`,
         parameters,
       );
     await expect

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 
-import { getTimeOnDay } from '@fanari/fixture-server/src/fixtures/context';
+import { getTimeOnDay } from '@fanari/fixture-server/src/islandTime';
 import { RECORD_TYPES } from '@fanari/fixture-server/src/records';
 import { test as baseTest, type TestInfo } from '@playwright/test';
 

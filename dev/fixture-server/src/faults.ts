@@ -14,7 +14,7 @@ export type FaultTarget = Fault['target'];
 export type FaultMode = Fault['mode'];
 
 /** Longer than the app's request timeout and the server's poll deadline, respectively. */
-const DELAY_MS: Record<FaultTarget, number> = { api: 12_000, sources: 65_000 };
+const DELAY_MS: Record<FaultTarget, number> = { api: 12_000, sources: 35_000 };
 
 export class FaultSwitches {
   readonly modes: Record<FaultTarget, FaultMode> = { api: 'none', sources: 'none' };

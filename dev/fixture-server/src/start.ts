@@ -1,5 +1,6 @@
 import { listenOnPort } from './listenOnPort';
 import { startMailCatcher } from './mailCatcher';
+import { startPushMocks } from './push/startPushMocks';
 import { createFixtureServer } from './server';
 
 interface StartOptions {
@@ -13,7 +14,7 @@ interface StartOptions {
 interface RunningFixtureServer {
   /** The settings that send the real server's mail and pushes to the mocks. */
   serverEnvironment: Record<string, string>;
-  close: () => Promise<void>;
+  close: () => void;
 }
 
 export async function startFixtureServer({
@@ -21,16 +22,23 @@ export async function startFixtureServer({
   port,
   publicUrl,
   apiUrl,
+  stateDirectory,
 }: StartOptions): Promise<RunningFixtureServer> {
   const mailCatcher = await startMailCatcher();
-  const server = createFixtureServer({ publicUrl, apiUrl, mockRouters: [mailCatcher.router] });
+  const pushMocks = await startPushMocks({ stateDirectory });
+  const mockRouters = [mailCatcher.router, pushMocks.router];
+  const server = createFixtureServer({ publicUrl, apiUrl, mockRouters });
   await listenOnPort(server, { host, port });
 
   return {
-    serverEnvironment: { SMTP_URL: `smtp://127.0.0.1:${mailCatcher.smtpPort}` },
-    close: async () => {
+    serverEnvironment: {
+      ...pushMocks.serverEnvironment,
+      SMTP_URL: `smtp://127.0.0.1:${mailCatcher.smtpPort}`,
+    },
+    close: () => {
       server.close().closeAllConnections();
       mailCatcher.close();
+      pushMocks.close();
     },
   };
 }

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { getIslandDate } from '@fanari/mobile/src/domain/islandTime';
 import { addHours, addSeconds } from 'date-fns';
 
 import { FIXTURE_BUILDERS } from '../src/fixtures';
 import { createFixtureContext } from '../src/fixtures/context';
+import { getIslandDate } from '../src/islandTime';
 import { MEDIA_DIRECTORY } from '../src/paths';
 import { RECORD_TYPES } from '../src/records';
 
