@@ -16,8 +16,8 @@ export function useNotificationPermission(): NotificationPermission | undefined 
 }
 
 /**
- * Shows the system prompt once an alert or a reminder needs it: at the first toggle, or on a new
- * phone that restored the choices from a backup. Mount it once.
+ * Shows the system prompt once an alert or a reminder needs it: at the first toggle, and again at
+ * the next start if the app was closed before the user answered. Mount it once.
  */
 export function usePermissionPrompt(): void {
   const { pushGateway } = useServices();

@@ -15,7 +15,7 @@ function renderWithUnreachableServer() {
 
 beforeEach(() => setAlertEnabled('quakes', true));
 
-test('choices restored on a new phone ask for the permission and subscribe', async () => {
+test('a prompt left unanswered is shown again at the next start', async () => {
   const { server } = await renderWithPush({
     path,
     push: createFakePush({ permission: 'undetermined' }),

@@ -2,7 +2,7 @@ import type { alerts as english } from '../en/alerts';
 import type { Translation } from '../translation';
 
 export const alerts: Translation<typeof english> = {
-  title: 'Πρόσφατες ειδοποιήσεις',
+  title: 'Ειδοποιήσεις',
   loadFailed: 'Οι ειδοποιήσεις δεν φορτώθηκαν',
   choose: 'Επιλογή ειδοποιήσεων',
   period: 'Όλες οι ειδοποιήσεις των τελευταίων 7 ημερών, ακόμη και όσες δεν έχετε ενεργοποιήσει.',

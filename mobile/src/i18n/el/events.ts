@@ -67,7 +67,7 @@ export const events: Translation<typeof english> = {
     notificationTitle: 'Υπενθύμιση: {{title}}',
   },
   reminders: {
-    title: 'Οι υπενθυμίσεις μου',
+    title: 'Υπενθυμίσεις',
     hint: 'Σύρετε μια υπενθύμιση αριστερά για διαγραφή.',
     deleted: 'Η υπενθύμιση διαγράφηκε',
     emptyTitle: 'Καμία υπενθύμιση ακόμη',
