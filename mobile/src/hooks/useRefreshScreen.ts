@@ -1,7 +1,15 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 
-/** Returns a function that reloads every resource of the focused screen. */
+import { discardLaterPages } from '../services/content/queries';
+
+/** Returns the pull-to-refresh handler, which reloads every resource of the focused screen. */
 export function useRefreshScreen(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.refetchQueries({ type: 'active' });
+  return () => {
+    // Offline, discarded pages could not be loaded again.
+    if (onlineManager.isOnline()) {
+      discardLaterPages(queryClient, { type: 'active' });
+    }
+    return queryClient.refetchQueries({ type: 'active' });
+  };
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { Article } from '../api/generated/models';
 import { useSavedArticlesStore } from '../store/savedArticlesStore';
@@ -59,6 +60,32 @@ test('the next page does not repeat a story that a new one has shifted', async (
   await scrollToEnd();
 
   await waitFor(() => expect(listFeedArticles()).toEqual([...FULL_PAGE, FERRY_STORY]));
+});
+
+test('pull-to-refresh reloads only the first page', async () => {
+  const api = createFakeApi({
+    '/articles': ({ page }) => (page === 1 ? FULL_PAGE : [FERRY_STORY]),
+  });
+  await openNews(api);
+  await scrollToEnd();
+  await waitFor(() => expect(listFeedArticles()).toHaveLength(21));
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  const pageRequests = api.requests.filter(({ path }) => path === '/articles');
+  expect(pageRequests.map(({ params }) => params.page)).toEqual([1, 2, 1]);
+});
+
+test('Retry also loads the category chips', async () => {
+  const api = createFakeApi();
+  api.failAll();
+  await openNews(api);
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.respond('/article-categories', ['Travel']);
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByRole('radio', { name: 'Travel' })).toBeOnTheScreen();
 });
 
 test('a failed next page can be retried from the end of the list', async () => {

@@ -9,13 +9,18 @@ import { QueryState } from '../components/query/QueryState';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { TabHeader } from '../components/ui/TabHeader';
-import { useArticles } from '../hooks/useArticles';
+import { useArticleCategories, useArticles } from '../hooks/useArticles';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function NewsScreen({ navigation }: TabScreenProps<'News'>): ReactElement {
   const { t } = useTranslation(['news', 'search']);
   const [category, setCategory] = useState<string>();
   const articles = useArticles(category);
+  const categories = useArticleCategories();
+
+  async function refreshNews(): Promise<void> {
+    await Promise.all([articles.refresh(), categories.refresh()]);
+  }
 
   return (
     <Screen>
@@ -32,9 +37,9 @@ export function NewsScreen({ navigation }: TabScreenProps<'News'>): ReactElement
         />
       </TabHeader>
       <OfflineBanner resources={[articles]} />
-      <CategoryChips value={category} onChange={setCategory} />
+      <CategoryChips resource={categories} value={category} onChange={setCategory} />
       <QueryState
-        resource={articles}
+        resource={{ ...articles, refresh: refreshNews }}
         skeleton={<StoryListSkeleton rowCount={4} className="px-5" />}
         errorTitle={t('loadFailed')}
         empty={{ icon: 'newspaper-outline', title: t('empty.title'), message: t('empty.message') }}

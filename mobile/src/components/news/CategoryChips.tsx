@@ -2,19 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useArticleCategories } from '../../hooks/useArticles';
+import type { Resource } from '../../api/resource';
 import { ChipRow } from '../ui/ChipRow';
 import { Skeleton } from '../ui/Skeleton';
 
 interface CategoryChipsProps {
+  resource: Resource<string[]>;
   /** `undefined` selects every category. */
   value: string | undefined;
   onChange: (category: string | undefined) => void;
 }
 
-export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactElement | null {
+export function CategoryChips({
+  resource,
+  value,
+  onChange,
+}: CategoryChipsProps): ReactElement | null {
   const { t } = useTranslation(['news', 'common']);
-  const { status, data: listedCategories = [] } = useArticleCategories();
+  const { status, data: listedCategories = [] } = resource;
 
   if (status === 'loading') {
     return (

@@ -1,5 +1,7 @@
 import type {
   InfiniteData,
+  QueryClient,
+  QueryFilters,
   QueryKey,
   UseInfiniteQueryOptions,
   UseQueryOptions,
@@ -68,6 +70,15 @@ export function buildPagedQuery<Item>(
     },
     initialDataUpdatedAt: 0,
   };
+}
+
+/** A refetch requests every loaded page in sequence, so this makes the next one quick. */
+export function discardLaterPages(queryClient: QueryClient, filters: QueryFilters): void {
+  queryClient.setQueriesData<Pages<unknown> | Snapshot<unknown>>(filters, (data) =>
+    typeof data === 'object' && 'pages' in data && data.pages.length > 1
+      ? { pages: data.pages.slice(0, 1), pageParams: [FIRST_PAGE] }
+      : undefined,
+  );
 }
 
 /** Returns the endpoint's last response from memory or storage, without a request. */
