@@ -4,6 +4,7 @@ from sqlalchemy import text
 
 from fanari.alerts.queries import find_alert_reports
 from fanari.alerts.schemas import AlertReport
+from fanari.content.quakes.schemas import Quake
 from fanari.content.record import Record
 from fanari.content.record_type import RecordType
 from fanari.core.clock import get_current_time
@@ -12,7 +13,6 @@ from fanari.ingest.batch import RecordBatch
 from fanari.ingest.origin import EditorOrigin
 from fanari.ingest.save_records import save_records
 from fanari.push.topics import Topic
-from server.tests.builders import build_quake
 from server.tests.support.processes import wait_until
 
 # Tokens have the lengths of real ones, and the platforms are in random order.
@@ -52,7 +52,16 @@ def publish_record(record_type: RecordType, record: Record) -> None:
 
 
 def publish_quake() -> None:
-    publish_record(RecordType.QUAKES, build_quake(magnitude=4.3, occurred_at=get_current_time()))
+    quake = Quake(
+        id="q1",
+        magnitude=4.3,
+        lat=38.3,
+        lon=20.3,
+        depth_km=9,
+        place="North-west of Lixouri",
+        occurred_at=get_current_time(),
+    )
+    publish_record(RecordType.QUAKES, quake)
 
 
 def load_latest_report() -> AlertReport:

@@ -41,7 +41,7 @@ class ApnsSender:
         self, notification: Notification, tokens: Sequence[str], *, now: datetime
     ) -> list[SendResult]:
         payload = encode_within_limit(notification, encode_payload)
-        headers = pyqwest.Headers(self.build_headers(notification, now))
+        headers = pyqwest.Headers(self.build_headers(notification, now).items())
 
         async def send_request(token: str) -> SendResult:
             url = f"{self.url}/3/device/{token}"

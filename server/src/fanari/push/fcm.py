@@ -39,7 +39,7 @@ class FcmSender:
             return [result] * len(tokens)
 
         headers = pyqwest.Headers(
-            {"authorization": f"Bearer {access_token}", "content-type": "application/json"}
+            [("authorization", f"Bearer {access_token}"), ("content-type", "application/json")]
         )
         # Requests differ only in the token, so the rest is encoded once.
         before_token, _, after_token = encode_within_limit(

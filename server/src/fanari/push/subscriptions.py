@@ -39,7 +39,9 @@ def delete_unconfirmed_subscriptions(session: Session, *, today: date) -> None:
 
 
 def build_recipient_condition(topic: Topic) -> ColumnElement[bool]:
-    return SubscriptionRow.topics.overlap([item.value for item in list_receiving_topics(topic)])
+    topic_names = [item.value for item in list_receiving_topics(topic)]
+    condition: ColumnElement[bool] = SubscriptionRow.topics.overlap(topic_names)
+    return condition
 
 
 def count_subscriptions(session: Session, *conditions: ColumnElement[bool]) -> int:
