@@ -111,6 +111,7 @@ export async function runWithStack(
     MAIL_FROM: 'fanari@example.com',
     PUBLIC_URL: `http://${publicHost}:${apiPort}`,
     PYTHONUNBUFFERED: '1',
+    PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
     REDIS_KEY_PREFIX: options.redisKeyPrefix,
     REDIS_URL,
     STAFF_TOKEN_SECRET: randomBytes(32).toString('hex'),
