@@ -46,3 +46,14 @@ test('groupCruiseWeek lists an overnight call once, under the selected date', ()
     laterDays: [],
   });
 });
+
+test('groupCruiseWeek lists a ship from the previous Sunday under Monday', () => {
+  const call = buildCruiseCall({
+    arriveAt: '2027-06-27T15:00:00Z',
+    departAt: '2027-06-28T06:00:00Z',
+  });
+
+  const { earlierDays } = groupCruiseWeek([call], '2027-06-30');
+
+  expect(earlierDays).toEqual([{ date: '2027-06-28', calls: [call] }]);
+});

@@ -1,5 +1,11 @@
 import type { CruiseCall } from '../api/generated/models';
-import { getIslandDate, listWeekDates, toEpochMs, type IslandDate } from './islandTime';
+import {
+  getIslandDate,
+  getWeekStart,
+  listWeekDates,
+  toEpochMs,
+  type IslandDate,
+} from './islandTime';
 
 export interface CruiseDay {
   date: IslandDate;
@@ -34,14 +40,21 @@ export function filterCallsOnDate(calls: CruiseCall[], date: IslandDate): Cruise
   });
 }
 
+/** A ship that arrived before the week is listed under its Monday. */
+function getListingDate(call: CruiseCall, weekStart: IslandDate): IslandDate {
+  const arrivalDate = getIslandDate(call.arriveAt);
+  return arrivalDate < weekStart ? weekStart : arrivalDate;
+}
+
 /** Lists each call once: under `selectedDate` if it is in port then, or else under its arrival. */
 export function groupCruiseWeek(calls: CruiseCall[], selectedDate: IslandDate): CruiseWeek {
+  const weekStart = getWeekStart(selectedDate);
   const selectedCalls = filterCallsOnDate(calls, selectedDate);
   const otherCalls = calls.filter((call) => !selectedCalls.includes(call));
   const otherDays = listWeekDates(selectedDate)
     .map((date) => ({
       date,
-      calls: otherCalls.filter((call) => getIslandDate(call.arriveAt) === date),
+      calls: otherCalls.filter((call) => getListingDate(call, weekStart) === date),
     }))
     .filter((day) => day.calls.length > 0);
 

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Flight } from '../../api/generated/models';
 import { buildFlight } from '../../testing/builders';
 import { createFakeApi } from '../../testing/fakeApi';
 import { renderApp } from '../../testing/render';
+import { advanceSeconds } from '../../testing/timers';
 
 const EARLIER_FLIGHT = buildFlight({
   origin: 'Munich',
@@ -16,10 +17,6 @@ async function renderFlights(flights: Flight[]) {
   await renderApp({ path: '/live/flights', api });
   await advanceSeconds(0);
   return api;
-}
-
-function advanceSeconds(seconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
 function listTextProps() {

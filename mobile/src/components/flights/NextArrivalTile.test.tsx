@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { mockAppState } from '../../testing/appState';
 import { buildFlight } from '../../testing/builders';
 import { createFakeApi } from '../../testing/fakeApi';
 import { renderWithProviders } from '../../testing/render';
+import { advanceSeconds } from '../../testing/timers';
 import { NextArrivalTile } from './NextArrivalTile';
 
 const FLIGHTS = [
@@ -16,10 +17,6 @@ async function renderTile(flights = FLIGHTS) {
   await renderWithProviders(<NextArrivalTile />, { api });
   await advanceSeconds(0);
   return api;
-}
-
-function advanceSeconds(seconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
 beforeEach(() => {

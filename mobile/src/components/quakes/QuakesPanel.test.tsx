@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { buildQuake } from '../../testing/builders';
 import { createFakeApi } from '../../testing/fakeApi';
 import { renderApp } from '../../testing/render';
+import { advanceSeconds } from '../../testing/timers';
 
 const MAP_LABEL = 'Map of the listed earthquakes';
 const QUAKES = [
@@ -15,10 +16,6 @@ async function renderQuakes(api = createFakeApi({ '/quakes': QUAKES })) {
   await renderApp({ path: '/live/earthquakes', api });
   await advanceSeconds(0);
   return api;
-}
-
-function advanceSeconds(seconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
 function pressTab(name: string) {
