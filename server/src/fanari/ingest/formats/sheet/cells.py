@@ -43,8 +43,8 @@ def parse_choice(text: str, choices_by_spelling: Mapping[str, StrEnum]) -> StrEn
 
 def parse_weekday(text: str) -> int:
     """Monday is 1, and Sunday is 0 or 7."""
-    if re.fullmatch("[0-7]", text):
-        return int(text) % 7
+    if INTEGER_PATTERN.fullmatch(text) and (number := parse_integer(text)) <= 7:
+        return number % 7
     weekday = find_abbreviated_name(text, WEEKDAYS)
     if weekday is None:
         raise CellError(SheetProblemCode.INVALID_WEEKDAY)

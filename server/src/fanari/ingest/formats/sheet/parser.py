@@ -18,7 +18,8 @@ from fanari.ingest.formats.sheet.problems import (
 )
 from fanari.ingest.formats.sheet.row_identity import assign_natural_ids, build_duplicate_key
 from fanari.ingest.formats.sheet.rows import SheetRow, parse_row
-from fanari.ingest.formats.sheet.table import TextRow
+from fanari.ingest.formats.sheet.spellings import TOTAL_LABELS
+from fanari.ingest.formats.sheet.table import TextRow, normalize_spelling
 
 FILE_TOO_LARGE = build_problem(
     SheetProblemCode.FILE_TOO_LARGE, {"maxMegabytes": MAX_SHEET_MEGABYTES}
@@ -45,6 +46,12 @@ def read_data_rows(tables: list[Table]) -> list[tuple[TextRow, Header]]:
     if len(rows) > MAX_DATA_ROWS:
         raise UnusableSheetError(TOO_MANY_ROWS)
     return rows
+
+
+def is_total_row(row: TextRow, problems: list[SheetProblem]) -> bool:
+    first_text = next(filter(None, row.cells))
+    is_incomplete = any(problem.code is SheetProblemCode.VALUE_MISSING for problem in problems)
+    return is_incomplete and normalize_spelling(first_text) in TOTAL_LABELS
 
 
 def build_duplicate_problem(row: SheetRow, first_row: SheetRow) -> SheetProblem:
@@ -74,7 +81,7 @@ def read_sheet(content: bytes, record_type: RecordType, *, now: datetime) -> She
     for text_row, header in read_data_rows(tables):
         result = parse_row(text_row, header, record_type, now=now)
         if not isinstance(result, SheetRow):
-            problems += result
+            problems += [] if is_total_row(text_row, result) else result
         elif (key := build_duplicate_key(result, layout)) in rows_by_key:
             problems.append(build_duplicate_problem(result, rows_by_key[key]))
         else:

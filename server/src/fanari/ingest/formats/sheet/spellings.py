@@ -27,6 +27,8 @@ def find_abbreviated_name(text: str, numbers_by_name: Mapping[str, int]) -> int 
     return numbers.pop() if len(numbers) == 1 and len(prefix) >= MIN_ABBREVIATION_LENGTH else None
 
 
+TOTAL_LABELS = set(map(normalize_spelling, ["total", "totals", "sum", "σύνολο", "σύνολα"]))
+
 BOOLEANS = index_spellings(
     {
         # A lone "N" is left out: it looks the same as the Greek "Ν", which means yes.

@@ -4,7 +4,8 @@ from dataclasses import dataclass
 
 from fanari.ingest.formats.sheet.problems import RowLocation
 
-INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\ufeff\x1a"))
+# Text pasted from a web page brings no-break spaces and invisible characters along.
+PASTED_CHARACTER_TABLE = str.maketrans("\u00a0\u202f", "  ", "\u00ad\u200b\u200e\u200f\ufeff\x1a")
 
 
 @dataclass(frozen=True)
@@ -20,7 +21,7 @@ def clean_cells(cells: Iterable[str]) -> list[str]:
 
 
 def clean_cell(text: str) -> str:
-    visible_text = unicodedata.normalize("NFC", text).translate(INVISIBLE_CHARACTERS)
+    visible_text = unicodedata.normalize("NFC", text).translate(PASTED_CHARACTER_TABLE)
     return "\n".join(visible_text.strip().splitlines())
 
 
