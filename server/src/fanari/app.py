@@ -4,6 +4,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from fanari.admin.frontend import mount_backoffice
 from fanari.admin.router import router as admin_router
@@ -18,6 +19,7 @@ from fanari.core.response_cache import ResponseCacheMiddleware
 from fanari.live.middleware import LiveMiddleware, run_broadcaster
 from fanari.push.router import router as push_router
 
+# A route raises this with its own `max_body_size`.
 MAX_REQUEST_BODY_BYTES = 1024 * 1024
 
 # Responses under these prefixes are the same for every client.
@@ -49,13 +51,13 @@ def create_api(*, cache_timer: Callable[[], float] = time.monotonic) -> FastAPI:
         redoc_url=None,
         generate_unique_id_function=lambda route: to_camel(route.name),
         lifespan=run_broadcaster,
-        max_body_size=MAX_REQUEST_BODY_BYTES,
         redirect_slashes=False,
         responses=describe_errors(422, 503),
         separate_input_output_schemas=False,
     )
     register_error_handlers(app)
-    # The last middleware added runs first, so a cached read never reaches this one.
+    # The last middleware added runs first, so a cached read never reaches these two.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(
         ResponseCacheMiddleware, path_prefixes=PUBLIC_READ_PREFIXES, timer=cache_timer

@@ -32,7 +32,7 @@ admin_router = APIRouter(
     prefix="/admin",
     tags=["admin"],
     dependencies=[Depends(reject_cross_origin_write), Depends(forbid_caching)],
-    responses=describe_errors(401, 403),
+    responses=describe_errors(400, 401, 403, 413),
 )
 admin_router.include_router(auth_router)
 admin_router.include_router(editor_router)
