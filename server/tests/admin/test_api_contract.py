@@ -38,8 +38,12 @@ def build_stored_id_parameters(operation):
 
 def build_case_strategy(operation):
     if any(body.media_type == "multipart/form-data" for body in operation.body):
-        # The test client cannot encode an invalid form. Any bytes are a valid file.
-        return operation.as_strategy()
+        # The test client cannot encode a generated form, so only the file's bytes vary.
+        return strategies.binary().flatmap(
+            lambda content: operation.as_strategy(
+                body={"file": content}, media_type="multipart/form-data"
+            )
+        )
     case_strategies = [operation.as_strategy(generation_mode=mode) for mode in GenerationMode]
     if path_parameters := build_stored_id_parameters(operation):
         case_strategies.append(
