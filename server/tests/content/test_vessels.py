@@ -49,6 +49,13 @@ def test_default_week_changes_at_island_midnight(client, clock):
     assert get_ids(client.get("/cruise")) == ["monday"]
 
 
+def test_current_week_includes_a_ship_in_port_since_sunday(client, clock):
+    clock.now = datetime(2027, 7, 4, 21, 0, tzinfo=UTC)
+    insert_call("overnight", clock.now - timedelta(hours=2))
+
+    assert get_ids(client.get("/cruise")) == ["overnight"]
+
+
 def test_departure_before_arrival_is_invalid():
     with pytest.raises(ValidationError, match="departAt must not be before arriveAt"):
         build_cruise_call(arrive_at=NOW, depart_at=NOW - timedelta(minutes=1))

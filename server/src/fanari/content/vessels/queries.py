@@ -19,11 +19,17 @@ def find_recent_yachts(session: Session, *, now: datetime) -> list[Yacht]:
     return [Yacht.model_validate(row) for row in session.scalars(statement)]
 
 
-def find_week_cruise_calls(session: Session, date_in_week: date) -> list[CruiseCall]:
+def find_week_cruise_calls(
+    session: Session, date_in_week: date, *, now: datetime
+) -> list[CruiseCall]:
     week = get_week_range(date_in_week)
+    is_listed = (CruiseCallRow.arrive_at >= week.start) & (CruiseCallRow.arrive_at < week.end)
+    if week.start <= now < week.end:
+        # A ship that arrived on Sunday can still be in port on Monday.
+        is_listed |= (CruiseCallRow.arrive_at <= now) & (CruiseCallRow.depart_at > now)
     statement = (
         select_visible_rows(CruiseCallRow)
-        .where(CruiseCallRow.arrive_at >= week.start, CruiseCallRow.arrive_at < week.end)
+        .where(is_listed)
         .order_by(CruiseCallRow.arrive_at, CruiseCallRow.id)
     )
     return [CruiseCall.model_validate(row) for row in session.scalars(statement)]

@@ -21,4 +21,4 @@ def list_yachts(now: CurrentTime) -> list[Yacht]:
 def list_cruise_calls(now: CurrentTime, week: IslandDate | None = None) -> list[CruiseCall]:
     """Arrivals of the Monday-to-Sunday week that contains the date `week` (default: today)."""
     with open_session() as session:
-        return find_week_cruise_calls(session, week or get_island_date(now))
+        return find_week_cruise_calls(session, week or get_island_date(now), now=now)
