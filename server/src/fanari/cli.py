@@ -1,3 +1,5 @@
+"""The `fanari` command. Modules that are slow to import load in the command that needs them."""
+
 import json
 import sys
 from typing import Annotated
@@ -8,13 +10,16 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from fanari.admin.commands import commands as admin_commands
-from fanari.app import create_api
-from fanari.core.migration import upgrade_database
-from fanari.core.settings import EnvironmentSettings
+from fanari.admin.settings import BackofficeSettings
+from fanari.alerts.settings import AlertSettings
+from fanari.core.settings import Settings
 from fanari.core.task_queue import QueueName
 from fanari.ingest.commands import commands as ingest_commands
+from fanari.ingest.settings import IngestSettings
+from fanari.push.settings import PushSettings
 from fanari.worker import start_scheduler, start_worker
 
+SETTINGS_CLASSES = [Settings, AlertSettings, BackofficeSettings, IngestSettings, PushSettings]
 COMMANDS_WITHOUT_SETTINGS = {"openapi", "parse"}
 # Clients send nothing on /live.
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
@@ -30,7 +35,7 @@ def validate_settings(context: typer.Context) -> None:
     if context.invoked_subcommand in COMMANDS_WITHOUT_SETTINGS or "--help" in sys.argv:
         return
     problems = []
-    for settings_class in EnvironmentSettings.__subclasses__():
+    for settings_class in SETTINGS_CLASSES:
         try:
             settings_class()
         except ValidationError as error:
@@ -44,6 +49,8 @@ def validate_settings(context: typer.Context) -> None:
 @app.command("migrate")
 def migrate_database() -> None:
     """Create or upgrade the database's tables."""
+    from fanari.core.migration import upgrade_database
+
     upgrade_database()
 
 
@@ -88,6 +95,8 @@ def run_scheduler() -> None:
 @app.command("openapi")
 def print_openapi() -> None:
     """Print the OpenAPI document."""
+    from fanari.app import create_api
+
     typer.echo(json.dumps(create_api().openapi(), indent=2))
 
 
