@@ -4,7 +4,20 @@ from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Row, Text, any_, cast, false, select, update
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    ColumnElement,
+    Row,
+    Text,
+    any_,
+    cast,
+    false,
+    func,
+    literal_column,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -40,7 +53,10 @@ def upsert_rows(
     session: Session, model: type[ContentRow], rows: Sequence[Mapping[str, object]]
 ) -> None:
     """Write the columns named in `rows`. The editors' columns are not among them."""
-    statement = insert(model)
+    # One statement with one JSON parameter costs less CPU time than a statement for each row.
+    row_type = literal_column(f"NULL::{model.__tablename__}", Text)
+    new_rows = func.json_populate_recordset(row_type, cast(rows, JSON)).table_valued(*rows[0])
+    statement = insert(model).from_select(list(rows[0]), select(new_rows))
     new_values = {
         name: statement.excluded[name] for name in rows[0] if name not in INSERT_ONLY_COLUMNS
     }
@@ -48,7 +64,7 @@ def upsert_rows(
         index_elements=[model.id],
         set_={**new_values, "is_missing": false(), "version": model.version + 1},
     )
-    session.connection().execute(statement, rows)
+    session.connection().execute(statement)
 
 
 def update_rows(

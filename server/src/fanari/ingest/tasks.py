@@ -26,7 +26,8 @@ def enqueue_due_polls() -> None:
     with open_session() as session:
         for source in mark_due_sources_enqueued(session, now=get_current_time()):
             limits = get_poll_limits(source.record_type)
-            task = poll_source.s(source.id).set(
+            task = poll_source.signature(
+                (source.id,),
                 queue=limits.queue.value,
                 expires=ENQUEUE_TIMEOUT.total_seconds(),
                 soft_time_limit=limits.lease_seconds - CLEANUP_SECONDS,

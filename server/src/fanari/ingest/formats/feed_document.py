@@ -39,7 +39,7 @@ def parse_feed_document(content: bytes, context: ParseContext) -> FeedDocument:
         feed = feedparser.parse(
             io.BytesIO(content), sanitize_html=False, resolve_relative_uris=False
         )
-    except (ValueError, LookupError, OverflowError, AssertionError) as error:
+    except (ValueError, TypeError, LookupError, OverflowError, AssertionError) as error:
         raise FormatError(f"feed is malformed ({type(error).__name__})") from error
     if not feed.get("version"):
         raise FormatError("content is not an RSS or Atom feed")

@@ -10,7 +10,7 @@ from icalendar import Calendar, Component
 
 from fanari.core.island import ISLAND_TIME_ZONE
 from fanari.ingest.batch import ALL_TIME
-from fanari.ingest.formats.icalendar.properties import convert_to_instant, get_values
+from fanari.ingest.formats.icalendar.properties import convert_to_instant, get_time, get_values
 from fanari.ingest.identity import derive_occurrence_id
 
 RECURRENCE_HORIZON = timedelta(days=180)
@@ -49,7 +49,7 @@ def expand_series(series_id: str, components: list[Component], start: datetime) 
 def build_occurrence_keys(instances: list[Component]) -> list[str]:
     """Key each instance by the day it was first planned for, which a new time does not change."""
     planned_times = [
-        convert_to_instant(instance["RECURRENCE-ID"].dt).astimezone(ISLAND_TIME_ZONE)
+        convert_to_instant(get_time(instance, "RECURRENCE-ID")).astimezone(ISLAND_TIME_ZONE)
         for instance in instances
     ]
     counts_by_date = Counter(planned_time.date() for planned_time in planned_times)
@@ -62,12 +62,10 @@ def build_occurrence_keys(instances: list[Component]) -> list[str]:
 
 
 def validate_start(component: Component) -> None:
-    if "DTSTART" not in component:
-        raise ValueError("DTSTART is missing")
-    start = component["DTSTART"]
-    zone_name = start.params.get("TZID")
+    start = get_time(component, "DTSTART")
+    zone_name = component["DTSTART"].params.get("TZID")
     # icalendar reads a time in an unknown zone as floating.
-    if zone_name and isinstance(start.dt, datetime) and start.dt.tzinfo is None:
+    if zone_name and isinstance(start, datetime) and start.tzinfo is None:
         raise ValueError(f"unknown time zone {zone_name!r}")
 
 

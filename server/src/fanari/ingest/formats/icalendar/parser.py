@@ -10,7 +10,12 @@ from fanari.core.island_time import TimeRange, get_day_start, get_island_date
 from fanari.ingest.batch import ALL_TIME, RecordBatch
 from fanari.ingest.formats.icalendar.categories import map_category
 from fanari.ingest.formats.icalendar.occurrences import Occurrence, expand_series
-from fanari.ingest.formats.icalendar.properties import convert_to_instant, get_text, get_values
+from fanari.ingest.formats.icalendar.properties import (
+    convert_to_instant,
+    get_text,
+    get_time,
+    get_values,
+)
 from fanari.ingest.formats.parsing import (
     FormatError,
     ParseContext,
@@ -91,14 +96,14 @@ def add_occurrence(batch: RecordBatch, occurrence: Occurrence, context: ParseCon
     if is_cancelled or get_text(component, "CLASS").upper() in PRIVATE_CLASSES:
         batch.withdrawn_ids.add(occurrence.record_id)
         return
-    start = component["DTSTART"].dt
+    start = get_time(component, "DTSTART")
     description = get_text(component, "DESCRIPTION")
-    category_names = [*component.categories, context.options.get(CATEGORY_OPTION, "")]
+    category_names = [name for line in get_values(component, "CATEGORIES") for name in line.cats]
     fields = {
         "id": occurrence.record_id,
         "series_id": occurrence.series_id,
         "title": " ".join(get_text(component, "SUMMARY").split()),
-        "category": map_category(category_names),
+        "category": map_category([*category_names, context.options.get(CATEGORY_OPTION, "")]),
         "venue": ", ".join(get_text(component, "LOCATION").splitlines()),
         "starts_at": convert_to_instant(start),
         "is_all_day": not isinstance(start, datetime),

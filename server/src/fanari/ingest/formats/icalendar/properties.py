@@ -18,6 +18,14 @@ def get_text(component: Component, property_name: str) -> str:
     return str(values[0]).strip() if values else ""
 
 
+def get_time(component: Component, property_name: str) -> date:
+    """Return a property's date or datetime. Raises ValueError unless it has exactly one."""
+    times = [value.dt for value in get_values(component, property_name)]
+    if len(times) != 1 or not isinstance(times[0], date):
+        raise ValueError(f"{property_name} must be one date or date-time")
+    return times[0]
+
+
 def convert_to_instant(value: date) -> datetime:
     """A date starts at island midnight, and a floating time is island time."""
     if not isinstance(value, datetime):
