@@ -10,6 +10,7 @@ export default function configureApp({ config }: ConfigContext): Partial<ExpoCon
   return {
     ...config,
     android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
+    plugins: [...(config.plugins ?? []), './plugins/withoutDevClient.js'],
     extra: { apiUrl },
   };
 }

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildCamera } from '../testing/builders';
+import { createFakeApi } from '../testing/fakeApi';
 import { renderApp } from '../testing/render';
 
 jest.useFakeTimers();
@@ -30,6 +32,20 @@ test('an unknown link shows the not-found screen', async () => {
   await renderApp({ path: '/ferries/12' });
 
   expect(screen.getByText('We can’t find that page')).toBeOnTheScreen();
+});
+
+test('a screen that throws while rendering offers a way back', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const api = createFakeApi({ '/cameras': [buildCamera({ id: 'port' })] });
+  function CameraPlayer(): never {
+    throw new Error('decoder unavailable');
+  }
+
+  await renderApp({ path: '/cameras/port', api, services: { CameraPlayer } });
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  consoleError.mockRestore();
 });
 
 test('the tabs follow the language preference', async () => {

@@ -23,18 +23,27 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { WordArchiveScreen } from '../screens/WordArchiveScreen';
 import type { StackParamList } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// From iOS 26 a swipe anywhere goes back by default, which conflicts with panning a map.
+const MAP_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function StackNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+      screenLayout={({ route, children }) => (
+        <ScreenErrorBoundary hasBackButton={route.name !== 'Tabs'}>{children}</ScreenErrorBoundary>
+      )}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="SavedArticles" component={SavedArticlesScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Quake" component={QuakeScreen} />
+      <Stack.Screen name="Quake" component={QuakeScreen} options={MAP_SCREEN_OPTIONS} />
       <Stack.Screen name="EarthquakeSafety" component={EarthquakeSafetyScreen} />
       <Stack.Screen name="Event" component={EventScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
@@ -42,7 +51,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Podcast" component={PodcastScreen} />
       <Stack.Screen name="Beaches" component={BeachesScreen} />
       <Stack.Screen name="Beach" component={BeachScreen} />
-      <Stack.Screen name="BeachMap" component={BeachMapScreen} />
+      <Stack.Screen name="BeachMap" component={BeachMapScreen} options={MAP_SCREEN_OPTIONS} />
       <Stack.Screen name="Cameras" component={CamerasScreen} />
       <Stack.Screen name="Today" component={TodayScreen} />
       <Stack.Screen name="WordArchive" component={WordArchiveScreen} />

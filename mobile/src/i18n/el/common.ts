@@ -15,6 +15,7 @@ export const common: Translation<typeof english> = {
   undo: 'Αναίρεση',
   linkFailed: 'Ο σύνδεσμος δεν άνοιξε.',
   shareFailed: 'Η κοινοποίηση δεν έγινε. Δοκιμάστε ξανά.',
+  screenFailed: 'Κάτι πήγε στραβά',
   notFound: {
     title: 'Η σελίδα δεν βρέθηκε',
     message: 'Ο σύνδεσμος ίσως είναι ελλιπής ή χρειάζεται νεότερη έκδοση του Fanari.',

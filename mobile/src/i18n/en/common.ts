@@ -12,6 +12,7 @@ export const common = {
   undo: 'Undo',
   linkFailed: 'This link couldn’t be opened.',
   shareFailed: 'Sharing didn’t work. Please try again.',
+  screenFailed: 'Something went wrong',
   notFound: {
     title: 'We can’t find that page',
     message: 'The link may be incomplete, or it may need a newer version of Fanari.',

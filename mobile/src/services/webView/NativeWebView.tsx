@@ -68,6 +68,8 @@ export function NativeWebView({
       nestedScrollEnabled
       decelerationRate={0.998}
       onShouldStartLoadWithRequest={shouldStartLoad}
+      // Android follows a link by itself if JavaScript takes over 250 ms to refuse it.
+      onLoadStart={({ nativeEvent }) => /^https?:/.test(nativeEvent.url) && recreateView()}
       onLoad={() => onLoad?.()}
       onMessage={(event) => onMessage?.(event.nativeEvent.data)}
       onContentProcessDidTerminate={() => recreateView()}
