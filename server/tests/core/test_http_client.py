@@ -1,14 +1,15 @@
 import asyncio
 import gzip
 import socket
+import ssl
 import tracemalloc
 from functools import partial
 
-import httpx2
 import pytest
+import trustme
 
 from fanari.core.http_client import MAX_RESPONSE_BYTES, FetchError, HttpClient
-from fanari.core.http_client_guard import is_public_address, pin_request
+from fanari.core.http_client_guard import get_ssl_context, is_public_address
 from tests.support import source_server as handlers
 from tests.support.source_server import redirect_to, respond_with, run_source_server
 
@@ -20,6 +21,21 @@ def server():
     with run_source_server() as server:
         server.routes["/feed"] = respond_with(b"content")
         yield server
+
+
+@pytest.fixture
+def tls_server(monkeypatch, tmp_path):
+    """A server with a trusted certificate for feed.example."""
+    authority = trustme.CA()
+    authority.cert_pem.write_to_path(tmp_path / "authority.pem")
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
+    ssl_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    authority.issue_cert("feed.example").configure_cert(ssl_context)
+    get_ssl_context.cache_clear()
+    with run_source_server(ssl_context) as server:
+        server.routes["/"] = respond_with()
+        yield server
+    get_ssl_context.cache_clear()
 
 
 def fetch_url(url, client=LOOPBACK_CLIENT, timeout_seconds=30):
@@ -132,11 +148,18 @@ def test_connection_goes_to_the_address_that_was_checked(server):
     assert server.requests["/feed"][0].headers["Host"] == f"feed.example:{server.server_port}"
 
 
-def test_pinned_request_keeps_the_name_that_tls_verifies():
-    request = pin_request(httpx2.Request("GET", "https://feed.example/rss"), "2001:db8::1")
+def test_certificate_is_verified_against_the_host_name(tls_server):
+    client = HttpClient({"feed.example"}, resolver=resolve_to_loopback)
 
-    assert request.url == "https://[2001:db8::1]/rss"
-    assert request.extensions["sni_hostname"] == "feed.example"
+    assert fetch_url(f"https://feed.example:{tls_server.server_port}/", client).status_code == 200
+
+
+def test_certificate_of_another_host_is_refused(tls_server):
+    client = HttpClient({"other.example"}, resolver=resolve_to_loopback)
+
+    error = fetch_error(f"https://other.example:{tls_server.server_port}/", client)
+
+    assert "CERTIFICATE_VERIFY_FAILED" in str(error)
 
 
 def test_unknown_host_is_unreachable():

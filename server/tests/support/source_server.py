@@ -42,8 +42,10 @@ class SourceServer(ThreadingHTTPServer):
 
 
 @contextmanager
-def run_source_server():
+def run_source_server(ssl_context=None):
     with SourceServer() as server:
+        if ssl_context:
+            server.socket = ssl_context.wrap_socket(server.socket, server_side=True)
         threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
             yield server

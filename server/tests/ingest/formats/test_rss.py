@@ -79,6 +79,12 @@ def test_image_is_found(elements):
     assert parse_item(elements).image_url == "https://news.example.com/a.jpg"
 
 
+def test_leading_image_moves_out_of_the_body():
+    article = parse_item('<description><![CDATA[<p><img src="/a.jpg">Story</p>]]></description>')
+
+    assert article.body_html == "<p>Story</p>"
+
+
 def test_breaking_tag_is_not_the_category():
     article = parse_item("<category>Breaking</category><category>Local</category>")
 

@@ -22,6 +22,7 @@ from fanari.ingest.identity import derive_record_id
 from fanari.ingest.plain_text import build_excerpt, convert_html_to_line
 from fanari.ingest.urls import resolve_media_url
 
+LEADING_IMAGE = re.compile(r'^((?:<(?:p|div|a)\b[^>]*>\s*)*)<img(?: [a-z]+="[^"]*")*>')
 WORDPRESS_GUID = re.compile(r"https?://[^?]+\?p=([0-9]{1,18})")
 # WordPress lists a protected post with its password form as the body.
 WORDPRESS_PASSWORD_FORM = re.compile(r"<form [^<>]*post-password-form")
@@ -42,17 +43,23 @@ def parse_rss(content: bytes, context: ParseContext) -> RecordBatch:
 def build_article_fields(
     entry: FeedElement, channel: FeedElement, context: ParseContext
 ) -> dict[str, object]:
-    body_html = get_body_html(entry)
+    page_url = resolve_media_url(entry.get("link", ""), context.base_url)
+    body_html = sanitize_html(get_body_html(entry), base_url=page_url)
+    attached_image_url = choose_image_url(list_image_urls(entry), page_url)
+    body_image_url = choose_image_url([find_first_image_url(body_html)], page_url)
+    image_url = attached_image_url or body_image_url
+    if image_url == body_image_url:
+        # The app shows the article's image above the body, so it would appear twice in a row.
+        body_html = LEADING_IMAGE.sub(r"\1", body_html)
     excerpt = build_excerpt(get_html(entry.get("summary_detail", {}))) or build_excerpt(body_html)
     tag_names = [convert_html_to_line(tag.get("term") or "") for tag in entry.get("tags", [])]
     categories = [name for name in tag_names if not is_breaking_tag(name, context)]
-    page_url = resolve_media_url(entry.get("link", ""), context.base_url)
     return {
         "id": get_entry_id(entry),
         "title": choose_title(get_title(entry), excerpt),
         "excerpt": excerpt,
         "body_html": body_html,
-        "image_url": choose_image_url(list_image_urls(entry, body_html, page_url), page_url),
+        "image_url": image_url,
         "category": categories[0] if categories else "",
         "author": get_author_name(entry) or get_author_name(channel),
         "priority": 0,
@@ -89,7 +96,7 @@ def get_author_name(element: FeedElement) -> str:
     return convert_html_to_line(element.get("author_detail", {}).get("name") or "")
 
 
-def list_image_urls(entry: FeedElement, body_html: str, page_url: str) -> list[str | None]:
+def list_image_urls(entry: FeedElement) -> list[str | None]:
     attachments = [*entry.get("media_content", []), *entry.get("enclosures", [])]
     images = [
         attachment
@@ -97,5 +104,4 @@ def list_image_urls(entry: FeedElement, body_html: str, page_url: str) -> list[s
         if (attachment.get("medium") or attachment.get("type") or "image").startswith("image")
     ]
     images += entry.get("media_thumbnail", [])
-    body_image_url = find_first_image_url(sanitize_html(body_html, base_url=page_url))
-    return [*(image.get("url") or image.get("href") for image in images), body_image_url]
+    return [image.get("url") or image.get("href") for image in images]
