@@ -12,9 +12,6 @@ import { useRefreshControl } from '../ui/useRefreshControl';
 import { LeadStoryCard } from './LeadStoryCard';
 import { StoryCard } from './StoryCard';
 
-/** A new story scrolls into view at the top of the feed, and moves nothing further down. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 100 };
-
 function renderStory({ item, index }: ListRenderItemInfo<Article>): ReactElement {
   return index === 0 ? <LeadStoryCard article={item} /> : <StoryCard article={item} />;
 }
@@ -36,7 +33,8 @@ export function StoryFeed({ resource }: { resource: PagedResource<Article> }): R
       ItemSeparatorComponent={ListGap}
       ListFooterComponent={<PagingFooter resource={resource} />}
       contentContainerStyle={contentPadding}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // Anchoring would hide a new lead story above the screen, and follow a demoted one down.
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       onEndReached={resource.loadMore}
       onEndReachedThreshold={1}
