@@ -4,6 +4,7 @@ import { createNativeServices } from '@fanari/mobile/src/services/createNativeSe
 import type { Services } from '@fanari/mobile/src/services/Services';
 import { Platform } from 'react-native';
 
+import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { BrowserCameraPlayer } from './BrowserCameraPlayer';
 import { browserImageStore } from './browserImageStore';
 import { browserLinkOpener, browserShareSheet } from './externalActions';
@@ -27,6 +28,7 @@ export function createDevServices(): Services {
     imageStore: browserImageStore,
     WebView: IframeWebView,
     CameraPlayer: BrowserCameraPlayer,
+    audioPlayer: createBrowserAudioPlayer(),
     shareSheet: browserShareSheet,
     linkOpener: browserLinkOpener,
     pushGateway: createBrowserPushGateway(apiClient),

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { createContext, use, type ComponentType } from 'react';
 
+import type { AudioPlayer } from './audio/AudioPlayer';
 import type { CameraPlayerProps } from './cameraPlayer/CameraPlayer';
 import type { ChangeFeed } from './changeFeed/ChangeFeed';
 import type { ImageStore } from './imageStore/ImageStore';
@@ -19,6 +20,7 @@ export interface Services {
   shareSheet: ShareSheet;
   linkOpener: LinkOpener;
   pushGateway: PushGateway;
+  audioPlayer: AudioPlayer;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

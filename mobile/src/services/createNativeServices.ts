@@ -1,4 +1,5 @@
 import { createApiClient } from '../api/apiClient';
+import { createNativeAudioPlayer } from './audio/nativeAudioPlayer';
 import { NativeCameraPlayer } from './cameraPlayer/NativeCameraPlayer';
 import { createWebSocketChangeFeed } from './changeFeed/webSocketChangeFeed';
 import { nativeImageStore } from './imageStore/nativeImageStore';
@@ -19,6 +20,7 @@ export function createNativeServices(apiUrl: string): Services {
     imageStore: nativeImageStore,
     WebView: NativeWebView,
     CameraPlayer: NativeCameraPlayer,
+    audioPlayer: createNativeAudioPlayer(),
     shareSheet: nativeShareSheet,
     linkOpener: nativeLinkOpener,
     pushGateway: createPushGateway(

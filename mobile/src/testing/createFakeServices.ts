@@ -1,5 +1,6 @@
 import type { Services } from '../services/Services';
 import { createFakeApi } from './fakeApi';
+import { createFakeAudioPlayer } from './fakeAudioPlayer';
 import { FakeCameraPlayer } from './FakeCameraPlayer';
 import { createFakeChangeFeed } from './fakeChangeFeed';
 import { createFakeImageStore } from './fakeImageStore';
@@ -13,6 +14,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     imageStore: createFakeImageStore(),
     WebView: FakeWebView,
     CameraPlayer: FakeCameraPlayer,
+    audioPlayer: createFakeAudioPlayer(),
     shareSheet: { share: jest.fn().mockResolvedValue(undefined) },
     linkOpener: {
       openUrl: jest.fn().mockResolvedValue(undefined),
