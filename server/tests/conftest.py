@@ -55,12 +55,16 @@ def clock():
     return FixedClock(NOW)
 
 
-@pytest.fixture
-def api(database, clock):
+@pytest.fixture(scope="session")
+def shared_api():
     # Each reading of this timer is a minute later, so no response outlives its request.
-    api = create_api(cache_timer=itertools.count(step=60).__next__)
-    api.dependency_overrides[get_current_time] = lambda: clock.now
-    return api
+    return create_api(cache_timer=itertools.count(step=60).__next__)
+
+
+@pytest.fixture
+def api(shared_api, database, clock):
+    shared_api.dependency_overrides[get_current_time] = lambda: clock.now
+    return shared_api
 
 
 @pytest.fixture
