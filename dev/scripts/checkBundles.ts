@@ -14,42 +14,61 @@ async function readJson<Value>(filePath: string): Promise<Value> {
   return JSON.parse(await readFile(filePath, 'utf8'));
 }
 
-async function findBundleErrors(outputDirectory: string, platform: string): Promise<string[]> {
+/** Returns the path of each platform's bundle. */
+async function exportBundles(outputDirectory: string, flags: string[]): Promise<string[]> {
+  await exportApp({
+    projectDirectory: path.join(ROOT_DIRECTORY, 'mobile'),
+    outputDirectory,
+    flags: [...flags, ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
+    environment: { EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+  });
   const { fileMetadata } = await readJson<{ fileMetadata: Record<string, { bundle: string }> }>(
     path.join(outputDirectory, 'metadata.json'),
   );
-  const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
+  return PLATFORMS.map((platform) => path.join(outputDirectory, fileMetadata[platform].bundle));
+}
+
+function getPlatform(bundlePath: string): string {
+  return path.basename(path.dirname(bundlePath));
+}
+
+function reportError(bundlePath: string, message: string): void {
+  console.error(`${getPlatform(bundlePath)}: ${message}`);
+  process.exitCode = 1;
+}
+
+async function checkSize(bundlePath: string): Promise<void> {
   const { size: bundleBytes } = await stat(bundlePath);
+  console.log(`${getPlatform(bundlePath)}: ${bundleBytes} bytes`);
+  if (bundleBytes > MAX_BUNDLE_BYTES) {
+    reportError(bundlePath, `bundle exceeds MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
+  }
+}
+
+async function checkModules(bundlePath: string): Promise<void> {
   // Module paths are relative to the workspace root, with a leading slash.
   const { sources: modulePaths } = await readJson<{ sources: string[] }>(`${bundlePath}.map`);
-  console.log(`${platform}: ${bundleBytes} bytes, ${modulePaths.length} modules`);
-
-  const errors = modulePaths
-    .filter((modulePath) => modulePath.startsWith('/dev/'))
-    .map((modulePath) => `bundle contains ${modulePath}`);
+  for (const modulePath of modulePaths.filter((candidate) => candidate.startsWith('/dev/'))) {
+    reportError(bundlePath, `bundle contains ${modulePath}`);
+  }
   if (!modulePaths.includes(ENTRY_MODULE_PATH)) {
-    errors.push(`source map lacks ${ENTRY_MODULE_PATH}, so its paths cannot be checked`);
+    reportError(
+      bundlePath,
+      `source map lacks ${ENTRY_MODULE_PATH}, so its paths cannot be checked`,
+    );
   }
-  if (bundleBytes > MAX_BUNDLE_BYTES) {
-    errors.push(`bundle of ${bundleBytes} bytes exceeds MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
-  }
-  return errors;
 }
 
 const outputDirectory = await mkdtemp(path.join(tmpdir(), 'fanari-bundles-'));
 try {
-  await exportApp({
-    projectDirectory: path.join(ROOT_DIRECTORY, 'mobile'),
-    outputDirectory,
-    flags: ['--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
-    environment: { EXPO_PUBLIC_API_URL: 'https://api.example.com' },
-  });
-  for (const platform of PLATFORMS) {
-    for (const error of await findBundleErrors(outputDirectory, platform)) {
-      console.error(`${platform}: ${error}`);
-      process.exitCode = 1;
-    }
-  }
+  // --source-maps moves the debug information out of a bundle, so size needs its own export.
+  const plainBundles = await exportBundles(path.join(outputDirectory, 'plain'), []);
+  await Promise.all(plainBundles.map(checkSize));
+
+  const mappedBundles = await exportBundles(path.join(outputDirectory, 'mapped'), [
+    '--source-maps',
+  ]);
+  await Promise.all(mappedBundles.map(checkModules));
 } finally {
   await rm(outputDirectory, { recursive: true, force: true });
 }

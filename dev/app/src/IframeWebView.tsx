@@ -1,8 +1,8 @@
-import type { AssetReader } from '@fanari/mobile/src/services/webView/pageHtml';
 import { usePageHtml } from '@fanari/mobile/src/services/webView/usePageHtml';
 import type { WebViewProps } from '@fanari/mobile/src/services/webView/WebView';
-import { Asset } from 'expo-asset';
 import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+
+import { browserAssetReader } from './browserAssetReader';
 
 const BRIDGE_SCRIPT = `<script>
   window.ReactNativeWebView = { postMessage: (message) => parent.postMessage({ message }, '*') };
@@ -18,18 +18,6 @@ const BRIDGE_SCRIPT = `<script>
 
 type BridgeEvent = MessageEvent<{ message: string } | { url: string }>;
 
-const assetReader: AssetReader = {
-  readText: async (asset) => (await fetch(Asset.fromModule(asset).uri)).text(),
-  // A data URL, as on a phone, so that a page's Content-Security-Policy has the same effect.
-  async getFontUrl(asset) {
-    const blob = await (await fetch(Asset.fromModule(asset).uri)).blob();
-    const fileReader = new FileReader();
-    fileReader.readAsDataURL(blob);
-    await new Promise((resolve) => fileReader.addEventListener('load', resolve));
-    return fileReader.result as string;
-  },
-};
-
 export function IframeWebView({
   source,
   accessibilityLabel,
@@ -38,7 +26,7 @@ export function IframeWebView({
   onMessage,
   onLinkPress,
 }: WebViewProps): ReactElement | null {
-  const html = usePageHtml(source, assetReader);
+  const html = usePageHtml(source, browserAssetReader);
   const iframeRef = useRef<HTMLIFrameElement>(null);
 
   useImperativeHandle(ref, () => ({

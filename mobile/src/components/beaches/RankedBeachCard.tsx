@@ -27,7 +27,7 @@ export function RankedBeachCard({ beach }: { beach: BeachRank }): ReactElement {
             <AppText variant="caption" color="secondary">{`\u00A0· ${beach.area}`}</AppText>
           )}
         </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={2}>
+        <AppText variant="caption" color="secondary">
           {beach.reason}
         </AppText>
       </View>

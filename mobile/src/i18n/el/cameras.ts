@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const cameras: Translation<typeof english> = {
   title: 'Κάμερες',
-  status: { live: 'Ζωντανά', offline: 'Ανενεργή', needsConnection: 'Χρειάζεται σύνδεση' },
+  status: { live: 'Ζωντανά', offline: 'Ανενεργή', needsConnection: 'Χωρίς σύνδεση' },
   connecting: 'Σύνδεση…',
   streamLabel: 'Ζωντανή εικόνα: {{name}}',
   mute: 'Σίγαση',

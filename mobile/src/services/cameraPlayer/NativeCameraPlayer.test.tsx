@@ -44,6 +44,7 @@ test('a stream that ends is reported as failed', () => {
   const { player, onStatusChange } = renderPlayer();
 
   player.emit('playToEnd');
+  player.emit('statusChange', { status: 'idle' });
 
   expect(onStatusChange).toHaveBeenLastCalledWith('failed');
 });

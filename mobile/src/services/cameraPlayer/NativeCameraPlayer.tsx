@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import type { CameraPlayerProps } from './CameraPlayer';
 
+const REPORTED_STATUSES = { loading: 'loading', readyToPlay: 'playing', error: 'failed' } as const;
+
 export function NativeCameraPlayer({
   streamUrl,
   isMuted,
@@ -23,10 +25,9 @@ export function NativeCameraPlayer({
   }, [player, isMuted]);
 
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') {
-      onStatusChange('failed');
-    } else {
-      onStatusChange(status === 'readyToPlay' ? 'playing' : 'loading');
+    // Android reports `idle` right after `playToEnd`, and it must not replace that failure.
+    if (status !== 'idle') {
+      onStatusChange(REPORTED_STATUSES[status]);
     }
   });
   useEventListener(player, 'playToEnd', () => onStatusChange('failed'));
