@@ -11,7 +11,7 @@ import { findMissingPrerequisites } from '../stack/prerequisites';
 import { LOOPBACK_HOST, runWithStack, type Stack } from '../stack/stack';
 import { TEST_LOGINS } from '../stack/testLogins';
 
-const SERVER_PORTS = { api: 8000, fixtureServer: 8090 };
+const SERVER_PORTS = { api: 8000, backoffice: 5173, fixtureServer: 8090 };
 const APP_PORT = 8081;
 
 const { values: flags } = parseArgs({ options: { 'without-app': { type: 'boolean' } } });
@@ -23,10 +23,11 @@ function findLanAddress(): string | undefined {
   return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
 }
 
-function printAddresses({ apiUrl, fixtureServerUrl }: Stack): void {
+function printAddresses({ apiUrl, backofficeUrl, fixtureServerUrl }: Stack): void {
   const logins = Object.entries(TEST_LOGINS);
   const rows = [
     ...(includesApp ? [['App in a browser', `http://localhost:${APP_PORT}`]] : []),
+    ['Back office', backofficeUrl],
     ['Control page', fixtureServerUrl],
     ['API', apiUrl],
     ...logins.map(([role, { email, password }]) => [`Test ${role}`, `${email}  ${password}`]),
@@ -68,6 +69,7 @@ const stackOptions = {
   publicHost,
   apiPort: SERVER_PORTS.api,
   fixtureServerPort: SERVER_PORTS.fixtureServer,
+  backofficePort: SERVER_PORTS.backoffice,
   pollIntervalSeconds: 5,
   writeLog: console.log,
 };

@@ -6,6 +6,7 @@ import { startFixtureServer } from '@fanari/fixture-server/src/start';
 import { execa } from 'execa';
 import pWaitFor from 'p-wait-for';
 
+import { defineBackofficeDevServer } from './backoffice';
 import { createMissingDatabase } from './database';
 import { FANARI_EXECUTABLE, PYTHON_EXECUTABLE, ROOT_DIRECTORY } from './paths';
 import { type ProcessDefinition, ProcessGroup } from './processGroup';
@@ -24,12 +25,15 @@ interface StackOptions {
   publicHost: string;
   apiPort: number;
   fixtureServerPort: number;
+  /** Starts the back office's dev server. Without it, the API serves `BACKOFFICE_DIRECTORY`. */
+  backofficePort?: number;
   pollIntervalSeconds: number;
   writeLog: (line: string) => void;
 }
 
 export interface Stack {
   apiUrl: string;
+  backofficeUrl: string;
   fixtureServerUrl: string;
   databaseUrl: string;
   processes: ProcessGroup;
@@ -86,10 +90,12 @@ export async function runWithStack(
   options: StackOptions,
   callback: (stack: Stack) => Promise<void>,
 ): Promise<void> {
-  const { publicHost, apiPort, fixtureServerPort, stateDirectory } = options;
+  const { publicHost, apiPort, fixtureServerPort, backofficePort, stateDirectory } = options;
   const listenHost = publicHost === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0';
+  const publicUrl = `http://${publicHost}:${backofficePort ?? apiPort}`;
   const stack: Stack = {
     apiUrl: `http://${LOOPBACK_HOST}:${apiPort}`,
+    backofficeUrl: `${publicUrl}/backoffice/`,
     fixtureServerUrl: `http://${publicHost}:${fixtureServerPort}`,
     databaseUrl: options.databaseUrl,
     processes: new ProcessGroup(options.writeLog),
@@ -109,7 +115,7 @@ export async function runWithStack(
     ALLOWED_PRIVATE_HOSTS: `${LOOPBACK_HOST},localhost,${publicHost}`,
     DATABASE_URL: options.databaseUrl,
     MAIL_FROM: 'fanari@example.com',
-    PUBLIC_URL: `http://${publicHost}:${apiPort}`,
+    PUBLIC_URL: publicUrl,
     PYTHONUNBUFFERED: '1',
     PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
     REDIS_KEY_PREFIX: options.redisKeyPrefix,
@@ -122,6 +128,11 @@ export async function runWithStack(
     await prepareDatabase(options, environment);
     for (const definition of listServerProcesses(listenHost, apiPort)) {
       stack.processes.startProcess({ ...definition, environment });
+    }
+    if (backofficePort) {
+      stack.processes.startProcess(
+        defineBackofficeDevServer(listenHost, backofficePort, stack.apiUrl),
+      );
     }
     await waitUntilReady(stack);
     await callback(stack);

@@ -1,0 +1,51 @@
+import { ChevronRight } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+
+import { AccountMenu } from './AccountMenu';
+import { NavigationDrawer } from './NavigationDrawer';
+
+interface PageProps {
+  title: string;
+  parent?: { title: string; path: string };
+  description?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({ title, parent, description, actions, children }: PageProps): ReactNode {
+  return (
+    <>
+      <title>{`${title} · Fanari`}</title>
+      <header className="sticky top-0 z-20 border-b bg-white">
+        <div className="mx-auto flex h-16 max-w-7xl items-center gap-2 px-4 lg:h-[72px] lg:px-8">
+          <NavigationDrawer />
+          {parent && (
+            <>
+              <Link
+                to={parent.path}
+                className="max-w-[35%] shrink-0 truncate py-3 text-secondary hover:text-primary sm:text-base"
+              >
+                {parent.title}
+              </Link>
+              <ChevronRight className="size-4 shrink-0 text-secondary" />
+            </>
+          )}
+          <h1 className="truncate text-lg font-bold sm:text-xl">{title}</h1>
+          <AccountMenu />
+        </div>
+      </header>
+      <main className="mx-auto flex max-w-7xl flex-col gap-5 p-4 lg:px-8 lg:py-6">
+        {(description || actions) && (
+          <div className="flex flex-wrap items-center gap-x-6 gap-y-3">
+            <p className="grow basis-72 font-light text-secondary">{description}</p>
+            {actions && (
+              <div className="flex flex-wrap gap-2 max-sm:w-full max-sm:*:grow">{actions}</div>
+            )}
+          </div>
+        )}
+        {children}
+      </main>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+export const account = {
+  tagline: 'The whole island, from one desk.',
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least {{minLength}} characters. A few unrelated words work well.',
+  showPassword: 'Show the password',
+  hidePassword: 'Hide the password',
+  signIn: 'Sign in',
+  signInMessage: 'Welcome back to the newsroom.',
+  signOut: 'Sign out',
+  backToSignIn: 'Back to sign-in',
+  sessionEnded: 'Your session has ended',
+  sessionEndedMessage: 'Sign in again to carry on. Everything you typed is still here.',
+  forgotPassword: 'Forgot your password?',
+  forgotPasswordMessage: 'We will email you a link to choose a new one.',
+  sendLink: 'Send the link',
+  linkSent: 'If {{email}} has an account, a link is on its way. It works for one hour.',
+  invitation: {
+    title: 'Join the newsroom',
+    message: 'Choose a password to finish setting up your account.',
+    submit: 'Accept the invitation',
+    invalidLink:
+      'This link has expired or was already used. Ask an administrator to invite you again.',
+  },
+  reset: {
+    title: 'Choose a new password',
+    message: 'This also signs you out on every other device.',
+    submit: 'Save and sign in',
+    invalidLink:
+      'This link has expired or was already used. Ask for a new one on the sign-in page.',
+  },
+};
+
+export const staff = {
+  title: 'Staff',
+  description: 'Editors publish. Administrators also manage staff and sources.',
+  member: 'Member',
+  you: 'You',
+  role: 'Role',
+  mailLanguage: 'Language of the invitation',
+  lastSignIn: 'Last sign-in',
+  statuses: { active: 'Active', invited: 'Invited', deactivated: 'Deactivated' },
+  invite: 'Invite a colleague',
+  sendInvitation: 'Send the invitation',
+  resendInvitation: 'Send the invitation again',
+  invitationSent: 'Invitation sent to {{email}}',
+  changeRoleTo: { editor: 'Make an editor', administrator: 'Make an administrator' },
+  deactivate: 'Deactivate',
+  reactivate: 'Reactivate',
+  deleteMessage: 'They are signed out at once. What they published stays in the app.',
+};

@@ -1,0 +1,43 @@
+export const records = {
+  empty: 'Nothing here yet',
+  emptyMessage: 'Choose “{{action}}” to start, or have an administrator add a source.',
+  noMatches: 'No matches',
+  noMatchesMessage: 'Nothing matches “{{search}}”. Try fewer words.',
+  inApp: 'In the app',
+  lastChange: 'Last change',
+  source: 'Source',
+  published: 'Published',
+  hidden: 'Hidden',
+  breaking: 'Breaking',
+  promoted: 'Promoted',
+  offline: 'Offline',
+  insecureMedia: 'http:// media',
+  readOnly:
+    'This comes from a source, so correct it there. What you choose under “In the app” is kept when the source updates.',
+  publishedOnSave: 'Publishing puts this in the app. It sends no alert.',
+  alertRules: {
+    events: 'Publishing a future event alerts everyone who follows its category.',
+    quakes: 'Publishing an earthquake above magnitude 4 from the last 2 hours sends an alert.',
+    'cruise-calls': 'Subscribers are alerted an hour before the ship arrives.',
+    'beach-ranks': 'A new number 1 sends an alert. To publish a whole list, use “Top 10 beaches”.',
+  },
+  saved: 'Saved',
+  hide: 'Hide from the app',
+  show: 'Show in the app',
+  flagOffline: 'Flag as offline',
+  clearOfflineFlag: 'Clear the offline flag',
+  streamDown: 'The stream does not answer. The camera returns by itself when it does.',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'This cannot be undone. To take it out of the app for a while, hide it instead.',
+  deleted: 'Deleted',
+};
+
+export const promotion = {
+  title: 'Move this article up the news',
+  promote: 'Promote',
+  priority: 'Priority',
+  priorityHint: 'From 1 to 100; higher comes first. Breaking news has 100.',
+  durationHours: 'For how many hours',
+  activeUntil: 'Priority {{priority}} until {{time}}',
+  end: 'End the promotion',
+};
