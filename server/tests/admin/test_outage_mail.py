@@ -3,8 +3,11 @@ from datetime import timedelta
 import pytest
 
 from fanari.admin.sources.outage_mail import send_outage_mails
+from fanari.admin.tasks import report_source_outages
+from fanari.core.clock import get_current_time
 from tests.admin.support import ADMINISTRATOR_EMAIL, EDITOR_EMAIL, insert_source, insert_staff
 from tests.builders import NOW
+from tests.support.processes import FANARI_COMMAND, run_process, wait_until
 
 SOURCE_URL = "https://user:hunter2@feeds.example.com/flights?key=s3cret"
 FAILURE_SUBJECT = "Fanari: the flights source is failing"
@@ -79,3 +82,13 @@ def test_mail_shows_the_url_without_credentials(mailbox):
 
     lines = mailbox.messages[0].get_content().splitlines()
     assert "https://feeds.example.com/flights?key=***" in lines
+
+
+def test_worker_process_sends_the_mail(mailbox):
+    set_failing_since(get_current_time() - timedelta(minutes=15))
+    report_source_outages.delay()
+
+    with run_process([FANARI_COMMAND, "worker", "--concurrency=1"]):
+        wait_until(lambda: mailbox.messages)
+
+    assert get_headers(mailbox, "Subject") == [FAILURE_SUBJECT]

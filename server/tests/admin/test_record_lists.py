@@ -51,3 +51,9 @@ def test_http_media_is_flagged(editor):
     )
 
     assert editor.get("/admin/records/cameras/port").json()["insecureUrlFields"] == ["streamUrl"]
+
+
+def test_row_that_exceeds_a_current_limit_is_listed(editor):
+    insert_records(build_article(), title="x" * 1001)
+
+    assert editor.get("/admin/records/articles").json()["totalCount"] == 1

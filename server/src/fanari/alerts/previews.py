@@ -20,7 +20,7 @@ from fanari.push.subscriptions import count_recipients
 def preview_breaking_alert(
     session: Session, article_id: str, *, now: datetime
 ) -> BreakingAlertPreview:
-    article = Article.model_validate(get_visible_row(session, ArticleRow, article_id))
+    article = Article.from_row(get_visible_row(session, ArticleRow, article_id))
     draft = build_breaking_alert(article, get_templates(), now=now)
     sent_alert = session.get(AlertRow, draft.id)
     alert = sent_alert or draft

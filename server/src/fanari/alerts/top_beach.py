@@ -28,7 +28,7 @@ def evaluate_top_beach(session: Session, row: BeachRankRow) -> list[AlertDraft]:
     session.merge(TopBeachRow(date=row.date, beach_id=row.beach_id))
     if not should_send_top_beach_alert(row.beach_id, previous_beach_id=previous_beach_id):
         return []
-    return [build_top_beach_alert(BeachRank.model_validate(row), get_templates())]
+    return [build_top_beach_alert(BeachRank.from_row(row), get_templates())]
 
 
 def find_previous_beach_id(session: Session, island_date: date) -> str | None:

@@ -77,7 +77,7 @@ def draft_breaking_alerts(
     )
     alert_drafts = []
     for row in session.scalars(statement):
-        article = Article.model_validate(row)
+        article = Article.from_row(row)
         confirmed_at = row.breaking_confirmed_at
         if rules.should_send_breaking_alert(article, confirmed_at=confirmed_at, now=now):
             alert_drafts.append(drafts.build_breaking_alert(article, get_templates(), now=now))
@@ -90,7 +90,7 @@ def draft_quake_alerts(session: Session, ids: Collection[str], now: datetime) ->
     )
     return [
         drafts.build_quake_alert(quake, get_templates(), now=now)
-        for quake in map(Quake.model_validate, session.scalars(statement))
+        for quake in map(Quake.from_row, session.scalars(statement))
         if rules.should_send_quake_alert(quake, region=QUAKE_REGION, now=now)
     ]
 
@@ -99,7 +99,7 @@ def draft_event_alerts(session: Session, ids: Collection[str], now: datetime) ->
     """Record the events as listed, and draft an alert for each listing that is new."""
     statement = select_rows_by_id(EventRow, ids).order_by(EventRow.starts_at, EventRow.id)
     next_occurrences: dict[str, Event] = {}
-    for event in map(Event.model_validate, session.scalars(statement)):
+    for event in map(Event.from_row, session.scalars(statement)):
         if rules.should_send_event_alert(event, now=now):
             next_occurrences.setdefault(drafts.get_listing_id(event), event)
     new_listing_ids = insert_listings(session, list(next_occurrences))
@@ -127,6 +127,6 @@ def draft_cruise_alerts(session: Session, now: datetime) -> list[AlertDraft]:
     )
     return [
         drafts.build_cruise_alert(call, get_templates())
-        for call in map(CruiseCall.model_validate, session.scalars(statement))
+        for call in map(CruiseCall.from_row, session.scalars(statement))
         if rules.should_send_cruise_alert(call, now=now)
     ]

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from fanari.content.record_type import RecordType
+from fanari.core.clock import format_utc_time
 from fanari.core.database import Base
 
 FRESHNESS_HEADER = "X-Data-Updated-At"
@@ -29,4 +30,4 @@ def mark_data_updated(session: Session, record_type: RecordType, *, now: datetim
 
 def set_freshness_header(response: Response, session: Session, record_type: RecordType) -> None:
     if freshness := session.get(FreshnessRow, record_type):
-        response.headers[FRESHNESS_HEADER] = f"{freshness.updated_at:%Y-%m-%dT%H:%M:%SZ}"
+        response.headers[FRESHNESS_HEADER] = format_utc_time(freshness.updated_at)

@@ -1,5 +1,5 @@
 from abc import abstractmethod
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import StringConstraints
 
@@ -13,6 +13,12 @@ RecordId = Annotated[str, StringConstraints(pattern=RECORD_ID_PATTERN)]
 
 class Record(ApiModel):
     """Published content. Each field has a column of the same name in the type's table."""
+
+    @classmethod
+    def from_row(cls, row: object, **overrides: object) -> Self:
+        """Skips validation, so that a limit tightened after a row was stored fails no list."""
+        values = {name: getattr(row, name) for name in cls.model_fields}
+        return cls.model_construct(**values | overrides)
 
     @abstractmethod
     def get_row_id(self) -> str:

@@ -18,6 +18,7 @@ from pydantic_core import PydanticCustomError
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+MAX_HTML_LENGTH = 500_000
 
 
 class ApiModel(BaseModel):
@@ -45,7 +46,11 @@ def validate_year(value: date) -> date:
 
 
 def convert_to_utc(value: datetime) -> datetime:
-    return value.astimezone(UTC)
+    # The first check prevents an overflow, and the conversion can then change the year.
+    validate_year(value)
+    utc_value = value.astimezone(UTC)
+    validate_year(utc_value)
+    return utc_value
 
 
 def normalize_public_url(value: str) -> str:
@@ -54,7 +59,8 @@ def normalize_public_url(value: str) -> str:
         raise PydanticCustomError(
             "url_has_credentials", "a published URL must not contain credentials"
         )
-    return str(url)
+    # HttpUrl limits the length of its input, which percent-encoding can multiply.
+    return str(HttpUrl(str(url)))
 
 
 def limit_length(max_length: int, min_length: int = 0) -> StringConstraints:
@@ -66,13 +72,11 @@ STORABLE_TEXT = BeforeValidator(remove_null_characters)
 RequiredText = Annotated[str, limit_length(1000, min_length=1), STORABLE_TEXT]
 ShortText = Annotated[str, limit_length(1000), STORABLE_TEXT]
 LongText = Annotated[str, limit_length(20_000), STORABLE_TEXT]
-HtmlText = Annotated[str, limit_length(500_000), STORABLE_TEXT]
+HtmlText = Annotated[str, limit_length(MAX_HTML_LENGTH), STORABLE_TEXT]
 PublicUrl = Annotated[
     str, AfterValidator(normalize_public_url), Field(json_schema_extra={"pattern": "^https?://"})
 ]
-UtcDateTime = Annotated[
-    AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)
-]
+UtcDateTime = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 IslandDate = Annotated[date, AfterValidator(validate_year)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

@@ -3,7 +3,8 @@ from alembic import context
 # Importing the models fills Base.metadata.
 import fanari.admin.models
 import fanari.alerts.models
-import fanari.content.router
+import fanari.content.content_types
+import fanari.content.freshness
 import fanari.ingest.models
 import fanari.push.models  # noqa: F401
 from fanari.core.database import Base, get_engine

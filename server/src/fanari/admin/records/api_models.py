@@ -38,7 +38,7 @@ def build_page_model(stored_model: Any) -> type[ApiModel]:
 def describe_row(editable: EditableType, row: ContentRow) -> dict[str, object]:
     """Return the fields of the model that `build_stored_model` builds."""
     derived_values = {
-        "record": editable.schema.model_validate(row),
+        "record": editable.schema.from_row(row),
         "insecure_url_fields": [
             to_camel(name)
             for name in sorted(MEDIA_FIELDS)

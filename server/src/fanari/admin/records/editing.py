@@ -10,6 +10,7 @@ from fanari.admin.records.editable_types import EditableType
 from fanari.admin.records.queries import find_row, get_row
 from fanari.content.content_row import ContentRow
 from fanari.content.record import Record
+from fanari.core.clock import format_utc_time
 from fanari.core.errors import ApiError, ErrorValues
 from fanari.ingest.batch import RecordBatch
 from fanari.ingest.origin import EditorOrigin
@@ -25,7 +26,7 @@ def generate_record_id() -> str:
 
 
 def build_stale_version_error(row: ContentRow) -> ApiError:
-    values: ErrorValues = {"changedAt": f"{row.changed_at:%Y-%m-%dT%H:%M:%SZ}"}
+    values: ErrorValues = {"changedAt": format_utc_time(row.changed_at)}
     if row.changed_by:
         values["changedBy"] = row.changed_by
     detail = f"record changed after it was read (id={row.id}, version={row.version})"

@@ -60,7 +60,7 @@ def load_candidate_rows(
 def preview_row(sheet_row: SheetRow, stored_row: ContentRow | None) -> SheetRowPreview:
     record, action, changes = sheet_row.record, SheetRowAction.CREATE, {}
     if stored_row:
-        stored_record = type(record).model_validate(stored_row)
+        stored_record = record.from_row(stored_row)
         changes = {
             name: value
             for name, value in record

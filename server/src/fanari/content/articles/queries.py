@@ -18,8 +18,8 @@ FEED_ORDER = (
 
 def build_ranked_article(row: ArticleRow) -> Article:
     """Return the article as readers see it: with the priority and breaking flag now in force."""
-    return Article.model_validate(row).model_copy(
-        update={"priority": row.effective_priority, "is_breaking": row.is_breaking_active}
+    return Article.from_row(
+        row, priority=row.effective_priority, is_breaking=row.is_breaking_active
     )
 
 

@@ -21,8 +21,6 @@ def find_latest_ranking(session: Session, *, up_to: date) -> list[BeachRank]:
         .order_by(BeachRankRow.rank)
     )
     return [
-        BeachRank.model_validate(row).model_copy(
-            update={"updated_at": row.updated_at or row.changed_at}
-        )
+        BeachRank.from_row(row, updated_at=row.updated_at or row.changed_at)
         for row in session.scalars(statement)
     ]

@@ -7,7 +7,4 @@ from fanari.content.content_row import select_visible_rows
 
 def find_cameras(session: Session) -> list[Camera]:
     statement = select_visible_rows(CameraRow).order_by(CameraRow.name, CameraRow.id)
-    return [
-        Camera.model_validate(row).model_copy(update={"online": row.is_watchable})
-        for row in session.scalars(statement)
-    ]
+    return [Camera.from_row(row, online=row.is_watchable) for row in session.scalars(statement)]

@@ -1,8 +1,6 @@
 import datetime as dt
 
-from sqlalchemy import (
-    Text,
-)
+from sqlalchemy import Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 

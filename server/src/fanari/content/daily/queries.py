@@ -30,9 +30,7 @@ def find_daily_info(session: Session, today: date) -> DailyInfo | None:
     name_days = entry.name_days if entry and entry.name_days else calculate_name_days(today)
     word_entry = entry if entry and entry.word else find_word_entry(session, today)
     if word_entry:
-        return DailyInfo.model_validate(word_entry).model_copy(
-            update={"date": today, "name_days": name_days}
-        )
+        return DailyInfo.from_row(word_entry, date=today, name_days=name_days)
     if name_days:
         return DailyInfo(date=today, name_days=name_days, word="", meaning="", example="")
     return None
@@ -46,4 +44,4 @@ def find_past_words(session: Session, *, today: date, page: int) -> list[DailyIn
         .offset((page - 1) * ARCHIVE_PAGE_SIZE)
         .limit(ARCHIVE_PAGE_SIZE)
     )
-    return [DailyInfo.model_validate(row) for row in session.scalars(statement)]
+    return [DailyInfo.from_row(row) for row in session.scalars(statement)]

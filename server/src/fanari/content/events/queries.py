@@ -21,4 +21,4 @@ def find_upcoming_events(session: Session, *, now: datetime) -> list[Event]:
         )
         .order_by(EventRow.starts_at, EventRow.id)
     )
-    return [Event.model_validate(row) for row in session.scalars(statement)]
+    return [Event.from_row(row) for row in session.scalars(statement)]

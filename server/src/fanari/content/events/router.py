@@ -23,4 +23,4 @@ def list_events(now: CurrentTime) -> list[Event]:
 def get_event(event_id: RecordId) -> Event:
     """Answers for past events too. A 404 means that the event was removed."""
     with open_session() as session:
-        return Event.model_validate(get_visible_row(session, EventRow, event_id))
+        return Event.from_row(get_visible_row(session, EventRow, event_id))

@@ -30,4 +30,4 @@ def find_flights(session: Session, island_date: date) -> list[Flight]:
         .where(is_scheduled_on_day | is_estimated_on_day | is_carried_over)
         .order_by(func.coalesce(FlightRow.estimated_at, FlightRow.scheduled_at), FlightRow.id)
     )
-    return [Flight.model_validate(row) for row in session.scalars(statement)]
+    return [Flight.from_row(row) for row in session.scalars(statement)]

@@ -28,4 +28,4 @@ def find_episodes(session: Session, podcast_id: str) -> list[PodcastEpisode]:
         .where(PodcastEpisodeRow.podcast_id == podcast_id)
         .order_by(PodcastEpisodeRow.published_at.desc(), PodcastEpisodeRow.id)
     )
-    return [PodcastEpisode.model_validate(row) for row in session.scalars(statement)]
+    return [PodcastEpisode.from_row(row) for row in session.scalars(statement)]

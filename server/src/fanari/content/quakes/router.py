@@ -41,4 +41,4 @@ def list_quakes(
 @router.get("/quakes/{quake_id}", responses=describe_errors(404))
 def get_quake(quake_id: RecordId) -> Quake:
     with open_session() as session:
-        return Quake.model_validate(get_visible_row(session, QuakeRow, quake_id))
+        return Quake.from_row(get_visible_row(session, QuakeRow, quake_id))

@@ -16,7 +16,7 @@ def find_recent_yachts(session: Session, *, now: datetime) -> list[Yacht]:
         .where(YachtRow.seen_at >= now - MAX_SIGHTING_AGE)
         .order_by(YachtRow.length_m.desc(), YachtRow.id)
     )
-    return [Yacht.model_validate(row) for row in session.scalars(statement)]
+    return [Yacht.from_row(row) for row in session.scalars(statement)]
 
 
 def find_week_cruise_calls(
@@ -32,4 +32,4 @@ def find_week_cruise_calls(
         .where(is_listed)
         .order_by(CruiseCallRow.arrive_at, CruiseCallRow.id)
     )
-    return [CruiseCall.model_validate(row) for row in session.scalars(statement)]
+    return [CruiseCall.from_row(row) for row in session.scalars(statement)]

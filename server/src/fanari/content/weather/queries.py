@@ -14,4 +14,4 @@ def find_latest_weather(session: Session, *, up_to: date) -> Weather | None:
         .order_by(WeatherRow.date.desc())
         .limit(1)
     )
-    return Weather.model_validate(row) if row else None
+    return Weather.from_row(row) if row else None

@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import Field
 
@@ -24,6 +24,13 @@ class Weather(Record):
     icon: WeatherIcon
     wind_bft: int = Field(ge=0, le=12)
     forecast: list[ForecastDay] = Field(max_length=31)
+
+    @classmethod
+    def from_row(cls, row: object, **overrides: object) -> Self:
+        weather = super().from_row(row, **overrides)
+        # The column holds plain JSON.
+        weather.forecast = [ForecastDay.model_validate(day) for day in weather.forecast]
+        return weather
 
     def get_row_id(self) -> str:
         return self.date.isoformat()
