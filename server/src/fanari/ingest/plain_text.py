@@ -35,5 +35,5 @@ def build_excerpt(content: str) -> str:
 
 def fold_text(text: str) -> str:
     """Remove case and accents, for comparison: Greek capitals are written without accents."""
-    characters = unicodedata.normalize("NFD", text.strip().casefold())
+    characters = unicodedata.normalize("NFKD", text).strip().casefold()
     return "".join(character for character in characters if not unicodedata.combining(character))

@@ -3,6 +3,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from fanari.ingest.formats.sheet.problems import RowLocation
+from fanari.ingest.plain_text import fold_text
 
 # Text pasted from a web page brings no-break spaces and invisible characters along.
 PASTED_CHARACTER_TABLE = str.maketrans("\u00a0\u202f", "  ", "\u00ad\u200b\u200e\u200f\ufeff\x1a")
@@ -25,13 +26,6 @@ def clean_cell(text: str) -> str:
     return "\n".join(visible_text.strip().splitlines())
 
 
-def remove_accents(text: str) -> str:
-    decomposed_text = unicodedata.normalize("NFKD", text)
-    return "".join(
-        character for character in decomposed_text if not unicodedata.combining(character)
-    )
-
-
 def normalize_spelling(text: str) -> str:
     """Drop case, accents, spaces and punctuation: "Flight No." becomes "flightno"."""
-    return "".join(filter(str.isalnum, remove_accents(text).casefold()))
+    return "".join(filter(str.isalnum, fold_text(text)))
