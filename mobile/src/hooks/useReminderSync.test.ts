@@ -79,6 +79,19 @@ test.each([500, undefined])(
   },
 );
 
+test('a list cached by an earlier launch does not move a newer reminder back', async () => {
+  const { api } = await renderWithReminder();
+  await screen.unmountAsync();
+  addReminder(createReminder({ ...event, startsAt: '2027-07-10T17:00:00Z' }));
+  api.failAll();
+
+  const { notificationCenter } = await renderWithPush({ path: '/credits', api });
+
+  expect(notificationCenter.listScheduledNotifications()).toMatchObject([
+    { notifyAt: '2027-07-09T17:00:00.000Z' },
+  ]);
+});
+
 test('a permission granted later schedules the stored reminders', async () => {
   const { notificationCenter, leaveAndReturn } = await renderWithReminder(
     createFakePush({ permission: 'denied' }),
