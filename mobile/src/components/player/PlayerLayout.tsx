@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
 import { RemoteImage } from '../ui/RemoteImage';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 
-/** Leaves room for the controls on a short screen. */
-const MAX_ARTWORK_HEIGHT_RATIO = 0.42;
+/** Of the header, text and controls. On a short screen the artwork shrinks to keep them visible. */
+const RESERVED_HEIGHT = 410;
+const MIN_ARTWORK_SIZE = 140;
 
 interface PlayerLayoutProps {
   label: string;
@@ -27,6 +29,8 @@ export function PlayerLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const maxArtworkSize = Math.max(MIN_ARTWORK_SIZE, height - top - bottom - RESERVED_HEIGHT);
 
   return (
     <>
@@ -42,10 +46,7 @@ export function PlayerLayout({
         <View className="w-11">{headerButton}</View>
       </View>
       <ScreenScrollView alwaysBounceVertical={false}>
-        <View
-          className="mb-3 w-full self-center"
-          style={{ maxWidth: height * MAX_ARTWORK_HEIGHT_RATIO }}
-        >
+        <View className="mb-3 w-full self-center" style={{ maxWidth: maxArtworkSize }}>
           <RemoteImage
             url={artworkUrl}
             fallbackIcon="mic"

@@ -67,7 +67,7 @@ export function LiveRadioPanel(): ReactElement {
             message: t('schedule.empty.message'),
           }}
         >
-          {(shows) => <DaySchedule shows={shows} date={today} />}
+          {(shows) => <DaySchedule startsCollapsed shows={shows} date={today} />}
         </QueryState>
       </ScreenScrollView>
     </>

@@ -32,6 +32,7 @@ export const radio: Translation<typeof english> = {
     title: 'Πρόγραμμα',
     today: 'Σήμερα',
     wholeWeek: 'Όλη η εβδομάδα',
+    earlier: 'Νωρίτερα σήμερα',
     dayLabel: 'Ημέρα',
     onAir: 'Στον αέρα',
     loadFailed: 'Το πρόγραμμα δεν φορτώθηκε',
@@ -71,7 +72,7 @@ export const radio: Translation<typeof english> = {
     empty: {
       title: 'Δεν παίζει τίποτα',
       message: 'Συντονιστείτε στο ραδιόφωνο ή διαλέξτε ένα podcast.',
-      action: 'Στο Ραδιόφωνο',
+      action: 'Στο Ράδιο',
     },
   },
   sleepTimer: {

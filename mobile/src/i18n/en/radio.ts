@@ -26,6 +26,7 @@ export const radio = {
     title: 'Schedule',
     today: 'Today’s schedule',
     wholeWeek: 'Whole week',
+    earlier: 'Earlier today',
     dayLabel: 'Day',
     onAir: 'On air',
     loadFailed: 'Couldn’t load the schedule',

@@ -57,8 +57,8 @@ export function createMediaSession(emitEvent: (event: AudioEvent) => void): Medi
   }
 
   function handleTick(): void {
-    reportState();
-    if (shouldPlay) {
+    // A tick during a pause that is not yet confirmed could start a retry, and so undo the pause.
+    if (reportState() !== 'paused' && shouldPlay) {
       emitEvent({ type: 'tick' });
     }
   }
