@@ -120,6 +120,15 @@ def test_alert_created_while_redis_is_down_is_sent_when_it_returns(
     assert list_tokens(mocks)[1:] == ["subscribed-during-outage"]
 
 
+def test_worker_reconnects_to_redis_at_a_fixed_interval(busy_worker, redis_server, log_path):
+    kill_process_group(redis_server.process)
+
+    wait_until(lambda: "broker unreachable" in log_path.read_text())
+
+    # Celery's own back-off announces each growing delay.
+    assert "Trying again in" not in log_path.read_text()
+
+
 def test_urgent_worker_sends_a_quake_while_the_default_queue_is_stalled(start_command, mocks):
     insert_subscriptions(2, topic=Topic.EVENTS_ALL)
     insert_subscriptions(1, topic=Topic.QUAKES)

@@ -13,6 +13,8 @@ from fanari.core.redis_client import REDIS_TIMEOUT_SECONDS, build_redis_key
 from fanari.core.settings import get_settings
 
 BROKER_READ_TIMEOUT_SECONDS = 5
+# With a shorter expiry, a worker that is busy or whose clock is ahead would discard every run.
+MIN_PERIODIC_TASK_EXPIRY = timedelta(seconds=10)
 
 logger = logging.getLogger(__name__)
 
@@ -34,6 +36,9 @@ def build_celery_config() -> dict[str, Any]:
         "broker_connection_max_retries": None,
         "task_default_queue": QueueName.DEFAULT.value,
         "task_ignore_result": True,
+        # No task acknowledges late, so this only silences a deprecation warning at each outage.
+        "worker_cancel_long_running_tasks_on_connection_loss": True,
+        "worker_consumer": "fanari.core.broker_consumer:ReconnectingConsumer",
         "worker_enable_remote_control": False,
         "worker_prefetch_multiplier": 1,
     }
@@ -45,9 +50,9 @@ celery_app.add_defaults(build_celery_config)
 
 
 def schedule_periodic_task(task: "Signature[Any]", interval: timedelta) -> None:
-    """Run `task` every `interval`. A run expires at the next, so an outage leaves no backlog."""
-    interval_seconds = interval.total_seconds()
-    celery_app.add_periodic_task(interval_seconds, task, expires=interval_seconds)
+    """Run `task` every `interval`. Runs expire, so a worker outage leaves no backlog."""
+    expiry = max(interval, MIN_PERIODIC_TASK_EXPIRY)
+    celery_app.add_periodic_task(interval.total_seconds(), task, expires=expiry.total_seconds())
 
 
 def enqueue_after_commit(session: Session, task: "Signature[Any]") -> None:
