@@ -6,7 +6,6 @@ from fastapi import APIRouter, Query, Response, UploadFile
 from fanari.admin.editor import CurrentEditor
 from fanari.admin.sheets.importing import build_preview, read_uploaded_sheet, save_sheet
 from fanari.admin.sheets.schemas import SheetColumn, SheetCounts, SheetPreview, SheetType
-from fanari.admin.sheets.template import build_template
 from fanari.admin.uploads.limits import FileSizeLimit
 from fanari.content.record_type import RecordType
 from fanari.core.clock import CurrentTime
@@ -30,6 +29,9 @@ def list_sheet_columns(sheet_type: SheetType) -> list[SheetColumn]:
 
 @router.get("/template", response_class=Response, responses={200: {"content": XLSX_CONTENT}})
 def download_sheet_template(sheet_type: SheetType) -> Response:
+    # openpyxl is slow to import, and most processes never write a workbook.
+    from fanari.admin.sheets.template import build_template
+
     return Response(
         build_template(RecordType(sheet_type)),
         media_type=XLSX_MEDIA_TYPE,

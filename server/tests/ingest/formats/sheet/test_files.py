@@ -164,3 +164,50 @@ def test_xlsx_time_cells_are_clock_times():
     [show] = parse_records(build_xlsx(Shows=rows), RecordType.RADIO_SHOWS)
 
     assert (show.day, show.start, show.end) == (5, "22:30", "00:00")
+
+
+@pytest.mark.parametrize(
+    ("title", "encoding"),
+    [
+        *((title, "cp1253") for title in ["Αθήνα", "ΑΘΗΝΑ", "Κως", "όχι", "Jazz στο Κάστρο"]),
+        *((title, "cp1252") for title in ["Café", "Théâtre", "Zürich", "Jazz – 12 €"]),
+    ],
+)
+def test_one_non_ascii_value_identifies_the_code_page(title, encoding):
+    content = f"{HEADER_LINE}\n{title},Main square,25/07/2027 21:00".encode(encoding)
+
+    assert [event.title for event in parse_records(content)] == [title]
+
+
+@pytest.mark.parametrize(("title", "encoding"), [("Gate Δ", "cp1253"), ("Cefalù", "cp1252")])
+def test_file_that_fits_either_code_page_is_refused(title, encoding):
+    with pytest.raises(UnusableSheetError, match="save it as UTF-8 or XLSX"):
+        read_events(f"{HEADER_LINE}\n{title},,25/07/2027".encode(encoding))
+
+
+def test_merged_cell_applies_to_each_of_its_rows():
+    rows = [["First", "Castle", "5/7/2027"], ["Second", "", "6/7/2027"], ["Third", "", "7/7/2027"]]
+    workbook = build_workbook(Events=[HEADER, *rows])
+    workbook["Events"].merge_cells("B2:B3")
+
+    venues = [event.venue for event in parse_records(encode_workbook(workbook))]
+
+    assert venues == ["Castle", "Castle", ""]
+
+
+def test_record_merged_across_two_rows_is_read_once():
+    workbook = build_workbook(Events=[HEADER, ROW])
+    for column_letter in "ABC":
+        workbook["Events"].merge_cells(f"{column_letter}2:{column_letter}3")
+
+    assert len(parse_records(encode_workbook(workbook))) == 1
+
+
+@pytest.mark.parametrize(("price", "expected_text"), [(12, "12 €"), (7.5, "7.50 €")])
+def test_xlsx_currency_cell_keeps_its_symbol(price, expected_text):
+    workbook = build_workbook(Events=[[*HEADER, "priceText"], [*ROW, price]])
+    workbook["Events"]["D2"].number_format = "#,##0.00 [$€-408]"
+
+    [event] = parse_records(encode_workbook(workbook))
+
+    assert event.price_text == expected_text

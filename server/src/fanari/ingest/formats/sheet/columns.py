@@ -3,13 +3,13 @@ from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import Any
 
-from openpyxl.cell.cell import ERROR_CODES
 from pydantic.alias_generators import to_camel
 
 from fanari.ingest.formats.sheet import cells
 from fanari.ingest.formats.sheet.problems import CellError, SheetProblemCode
 
 EMPTY_CELL_MARKERS = {"", "-", "–", "—", "n/a", "null"}
+FORMULA_ERRORS = {"#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
 
 FieldValues = dict[str, Any]
 
@@ -66,7 +66,7 @@ class Column:
             if self.is_required:
                 raise CellError(SheetProblemCode.VALUE_MISSING)
             return {}
-        if text in ERROR_CODES:
+        if text in FORMULA_ERRORS:
             raise CellError(SheetProblemCode.FORMULA_ERROR)
         if self.kind is SheetColumnKind.CHOICE:
             return {self.field_name: cells.parse_choice(text, self.choices_by_spelling)}

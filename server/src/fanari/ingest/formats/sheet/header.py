@@ -9,10 +9,10 @@ from fanari.ingest.formats.sheet.layouts import SheetLayout
 from fanari.ingest.formats.sheet.limits import MAX_TITLE_ROWS
 from fanari.ingest.formats.sheet.problems import SheetProblemCode, UnusableSheetError, build_problem
 from fanari.ingest.formats.sheet.table import TextRow, normalize_spelling
-from fanari.ingest.formats.sheet.xlsx_reader import ZIP_SIGNATURE, read_worksheets
 
 # A worksheet with fewer known headers than this holds something else, such as notes.
 MIN_KNOWN_HEADER_COUNT = 3
+ZIP_SIGNATURE = b"PK\x03\x04"
 
 
 @dataclass(frozen=True)
@@ -70,6 +70,13 @@ def read_csv(content: bytes, layout: SheetLayout) -> Iterator[TextRow]:
     return read_csv_rows(text, max(DELIMITERS, key=count_known_headers), is_strict=True)
 
 
+def read_xlsx(content: bytes) -> list[Iterator[TextRow]]:
+    # openpyxl is slow to import, and most processes never read a workbook.
+    from fanari.ingest.formats.sheet.xlsx_reader import read_worksheets
+
+    return read_worksheets(content)
+
+
 def validate_header(header: Header, layout: SheetLayout) -> None:
     location = header.row.location
     if header.missing_headers:
@@ -85,7 +92,7 @@ def validate_header(header: Header, layout: SheetLayout) -> None:
 
 def find_tables(content: bytes, layout: SheetLayout) -> list[Table]:
     is_workbook = content.startswith(ZIP_SIGNATURE)
-    worksheets = read_worksheets(content) if is_workbook else [read_csv(content, layout)]
+    worksheets = read_xlsx(content) if is_workbook else [read_csv(content, layout)]
     candidates = [
         Table(header, rows) for rows in worksheets if (header := find_header(rows, layout))
     ]

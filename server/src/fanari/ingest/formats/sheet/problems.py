@@ -15,6 +15,7 @@ class SheetProblemCode(StrEnum):
     TOO_MANY_WORKSHEETS = "too_many_worksheets"
     TOO_MANY_ROWS = "too_many_rows"
     FILE_UNREADABLE = "file_unreadable"
+    AMBIGUOUS_ENCODING = "ambiguous_encoding"
     INVALID_QUOTES = "invalid_quotes"
     COLUMNS_MISSING = "columns_missing"
     DUPLICATE_COLUMN = "duplicate_column"
@@ -50,6 +51,7 @@ MESSAGES_BY_CODE = {
     "too_many_worksheets": "workbook exceeds max_worksheets={maxWorksheets}",
     "too_many_rows": "file exceeds max_rows={maxRows}",
     "file_unreadable": "file is neither CSV nor XLSX without a password",
+    "ambiguous_encoding": "file may be Windows-1252 or Windows-1253; save it as UTF-8 or XLSX",
     "invalid_quotes": "a quoted value is not closed, or text follows its closing quote",
     "columns_missing": "header lacks the required columns: {columns}",
     "duplicate_column": "the column occurs twice",

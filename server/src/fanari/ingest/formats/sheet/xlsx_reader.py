@@ -7,7 +7,7 @@ from io import BytesIO
 from typing import Any
 from zipfile import ZipFile
 
-from openpyxl import load_workbook
+from openpyxl.reader.excel import ExcelReader
 from openpyxl.styles.numbers import is_datetime
 from openpyxl.utils.datetime import MAC_EPOCH
 from openpyxl.utils.escape import unescape
@@ -19,6 +19,7 @@ from fanari.ingest.formats.sheet.limits import (
     MAX_UNPACKED_MEGABYTES,
     MAX_WORKSHEETS,
 )
+from fanari.ingest.formats.sheet.merged_cells import MergedCellFiller, parse_last_row_numbers
 from fanari.ingest.formats.sheet.problems import (
     RowLocation,
     SheetProblemCode,
@@ -27,7 +28,6 @@ from fanari.ingest.formats.sheet.problems import (
 )
 from fanari.ingest.formats.sheet.table import TextRow, clean_cells
 
-ZIP_SIGNATURE = b"PK\x03\x04"
 WORKBOOK_TOO_LARGE = build_problem(
     SheetProblemCode.WORKBOOK_TOO_LARGE, {"maxMegabytes": MAX_UNPACKED_MEGABYTES}
 )
@@ -53,24 +53,32 @@ def read_worksheets(content: bytes) -> list[Iterator[TextRow]]:
         # zipfile stops reading a member at its declared size, so the sizes can be trusted.
         if sum(item.file_size for item in ZipFile(BytesIO(content)).filelist) > MAX_UNPACKED_BYTES:
             raise UnusableSheetError(WORKBOOK_TOO_LARGE)
-        workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
-    if len(workbook.worksheets) > MAX_WORKSHEETS:
-        raise UnusableSheetError(TOO_MANY_WORKSHEETS)
-    return [read_rows(sheet) for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+        reader = ExcelReader(BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        reader.read()
+        if len(reader.wb.worksheets) > MAX_WORKSHEETS:
+            raise UnusableSheetError(TOO_MANY_WORKSHEETS)
+        paths_by_title = {sheet.name: link.target for sheet, link in reader.parser.find_sheets()}
+        return [
+            read_rows(worksheet, reader.archive.read(paths_by_title[worksheet.title]))
+            for worksheet in reader.wb.worksheets
+            if worksheet.sheet_state == "visible"
+        ]
 
 
-def read_rows(worksheet: Any) -> Iterator[TextRow]:
+def read_rows(worksheet: Any, worksheet_xml: bytes) -> Iterator[TextRow]:
     character_count = 0
     empty_row = None
     # Explicit bounds, because some programs store wrong dimensions in the file.
     rows = worksheet.iter_rows(max_row=MAX_ROW, max_col=MAX_COLUMNS)
     with report_damaged_workbook():
+        filler = MergedCellFiller(parse_last_row_numbers(worksheet_xml))
         for row_number, row in enumerate(rows, start=1):
             # One object stands for all the absent rows, which can be a million.
             if row is empty_row or all(cell.value is None for cell in row):
                 empty_row = row
                 continue
-            raw_cells = [format_cell(cell.value, cell.number_format) for cell in row]
+            own_cells = [format_cell(cell.value, cell.number_format or "") for cell in row]
+            raw_cells = filler.fill_row(row_number, own_cells)
             character_count += sum(map(len, raw_cells))
             if character_count > MAX_UNPACKED_BYTES:
                 raise UnusableSheetError(WORKBOOK_TOO_LARGE)
@@ -78,10 +86,13 @@ def read_rows(worksheet: Any) -> Iterator[TextRow]:
                 yield TextRow(RowLocation(worksheet.title, row_number), cells)
 
 
-def format_cell(value: object, number_format: str | None) -> str:
+def format_cell(value: object, number_format: str) -> str:
     match value:
         case None:
             return ""
+        # A spreadsheet stores a typed "12 €" as the number 12 with a currency format.
+        case int() | float() if "€" in number_format:
+            return f"{value:.2f}".removesuffix(".00") + " €"
         case float() if value.is_integer():
             return str(int(value))
         case time():
@@ -89,7 +100,7 @@ def format_cell(value: object, number_format: str | None) -> str:
         case timedelta():
             return format_cell(MAC_EPOCH + value, number_format)
         case datetime():
-            return format_date_cell(value, number_format or "")
+            return format_date_cell(value, number_format)
         case _:
             return str(value)
 
