@@ -86,7 +86,7 @@ def insert_source(record_type, url="https://feeds.example.com/records.json", **c
 def save_source_records(record_type, *records):
     """Store `records` as a poll of the type's source would."""
     source = insert_source(record_type)
-    origin = SourceOrigin(source.id, source.display_url)
+    origin = SourceOrigin(source.id, source.url)
     with open_session() as session:
         batch = RecordBatch(records=list(records))
         save_records(session, RecordType(record_type), batch, origin=origin, now=NOW)

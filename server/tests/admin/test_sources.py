@@ -81,10 +81,17 @@ def test_sending_the_displayed_url_back_keeps_the_credentials(administrator, sou
     assert feed.requests["/flights"][0].query == {"key": "s3cret"}
 
 
-def test_change_to_a_format_that_lacks_the_type_is_refused(administrator, source_path):
-    response = administrator.patch(source_path, json={"format": "rss"})
+@pytest.mark.parametrize(
+    ("change", "expected_error"),
+    [
+        ({"format": "rss"}, ("format", "unsupported_record_type")),
+        ({"options": {"mount": "/live"}}, ("options", "unknown_option")),
+    ],
+)
+def test_invalid_change_names_its_field(administrator, source_path, change, expected_error):
+    [error] = administrator.patch(source_path, json=change).json()["fieldErrors"]
 
-    assert get_error(response) == (422, "invalid_request")
+    assert (error["field"], error["code"]) == expected_error
 
 
 def test_records_of_a_deleted_source_become_editable(administrator, source_path):

@@ -1,8 +1,15 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
+from sqlalchemy import text
+
 from fanari.content.articles.ranking import refresh_article_ranking
+from fanari.content.locking import lock_record_type
+from fanari.content.record_type import RecordType
+from fanari.content.tasks import expire_article_priorities
 from fanari.core.database import open_session
 from tests.builders import NOW, build_article, insert_records
+from tests.support.processes import wait_until
 
 
 def insert_ranked_article(article, **editor_columns):
@@ -75,3 +82,30 @@ def test_promotion_expires(client):
     expire_priorities(timedelta(hours=24))
 
     assert get_ranking(client) == (0, False)
+
+
+def test_ranking_accepts_more_ids_than_the_parameter_limit(database):
+    insert_records(build_article(is_breaking=True))
+    changed_ids = [f"a{index}" for index in range(65_536)]
+
+    with open_session() as session:
+        assert refresh_article_ranking(session, now=NOW, changed_ids=changed_ids) == ["a1"]
+
+
+def count_lock_waiters():
+    statement = text(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event = 'advisory'"
+    )
+    with open_session() as session:
+        return session.scalar(statement)
+
+
+def test_expiry_task_waits_for_a_writer_of_articles(database):
+    with ThreadPoolExecutor() as executor, open_session() as session:
+        lock_record_type(session, RecordType.ARTICLES)
+
+        expiry = executor.submit(expire_article_priorities)
+        wait_until(lambda: expiry.done() or count_lock_waiters())
+
+        assert not expiry.done()

@@ -45,7 +45,7 @@ def poll_source(source, now=NOW):
 def save_response(source, content, now=NOW):
     """Parse and save `content` as a response of `source`, without a request."""
     batch = parse_content(source.format, content, record_type=source.record_type, now=now)
-    origin = SourceOrigin(source.id, source.display_url)
+    origin = SourceOrigin(source.id, source.url)
     with open_session() as session:
         return save_records(session, source.record_type, batch, origin=origin, now=now)
 

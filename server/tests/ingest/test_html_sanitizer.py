@@ -106,3 +106,18 @@ def test_embedded_player_becomes_a_link(content, expected_url, expected_text):
     expected_html = f'<a href="{expected_url}" rel="noopener noreferrer">{expected_text}</a>'
 
     assert sanitize_body(content) == expected_html
+
+
+@pytest.mark.parametrize(
+    "url",
+    [
+        "https://s.w.org/images/core/emoji/14.0.0/72x72/1f30a.png",
+        "https://static.xx.fbcdn.net/images/emoji.php/v9/tee/1/16/1f30a.png",
+    ],
+)
+def test_emoji_image_becomes_its_character(url):
+    assert sanitize_body(f'<p>Myrtos <img src="{url}" alt="🌊"></p>') == "<p>Myrtos 🌊</p>"
+
+
+def test_hidden_image_is_removed():
+    assert sanitize_body('<img hidden src="https://counter.example.net/hit.gif">') == ""

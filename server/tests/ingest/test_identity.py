@@ -8,10 +8,10 @@ from hypothesis import strategies as st
 from fanari.content.record import RECORD_ID_PATTERN
 from fanari.core.database import open_session
 from fanari.core.errors import ApiError
-from fanari.ingest.identity import derive_record_id
+from fanari.ingest.identity import derive_id_suffix, derive_record_id
 from fanari.ingest.sources import remove_source
 from tests.alerts.helpers import load_alerts
-from tests.builders import NOW, build_article, build_event, build_radio_station
+from tests.builders import NOW, build_article, build_event, build_quake, build_radio_station
 from tests.ingest.documents import build_feed, build_post
 from tests.ingest.helpers import (
     create_source,
@@ -154,3 +154,27 @@ def test_editor_can_delete_the_record_of_a_removed_source(database):
     delete_source(source)
 
     assert save_as_editor("articles", withdrawn_ids={"a1"}).removed_ids == ["a1"]
+
+
+def test_sources_that_differ_only_in_their_query_keep_their_own_records(database):
+    for name in ("A", "B", "C"):
+        article = build_article(title=name, url=f"https://news.example.com/{name}")
+        save_response(create_source("articles", f"{SECOND_URL}?section={name}"), [article])
+
+    assert load_visible_values("articles", "title") == ["A", "B", "C"]
+
+
+def test_password_does_not_affect_the_id_suffix():
+    url_with_password = SECOND_URL.replace("//", "//desk:hunter2@")
+
+    assert derive_id_suffix(url_with_password) == derive_id_suffix(SECOND_URL)
+
+
+def test_replacement_source_hides_the_duplicates_of_the_removed_one(database):
+    removed_source = create_source("quakes")
+    save_response(removed_source, [build_quake(id="first-agency-1")])
+    delete_source(removed_source)
+
+    save_response(create_source("quakes", SECOND_URL), [build_quake(id="second-agency-1")])
+
+    assert load_visible_values("quakes") == ["second-agency-1"]

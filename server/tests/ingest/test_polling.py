@@ -6,7 +6,7 @@ from fanari.content.freshness import FRESHNESS_HEADER
 from fanari.core.database import open_session
 from fanari.ingest.preview import preview_source
 from fanari.ingest.schemas import SourceDefinition, SourceStatus
-from fanari.ingest.sources import remove_source
+from fanari.ingest.sources import configure_source, get_source, remove_source
 from tests.alerts.helpers import load_alerts
 from tests.builders import NOW, build_camera, build_event, build_quake
 from tests.ingest.helpers import create_source, load_visible_values, poll_source, reload_source
@@ -188,3 +188,19 @@ def test_preview_returns_the_records_and_saves_nothing(source_server):
 
     assert preview_source(definition, now=NOW).records == [build_quake()]
     assert load_visible_values("quakes") == []
+
+
+def test_first_poll_after_a_change_of_url_sends_no_event_alert(source_server):
+    source_server.routes["/old"] = respond_with([build_event(id="old")])
+    source_server.routes["/new"] = respond_with([build_event(id="new")])
+    source = create_source("events", f"{source_server.url}/old")
+    poll_source(source)
+    change = SourceDefinition(
+        record_type="events", format="records", url=f"{source_server.url}/new"
+    )
+    with open_session() as session:
+        configure_source(get_source(session, source.id), change, now=NOW)
+
+    outcome = poll_source(source)
+
+    assert (outcome.created_count, load_alerts()) == (1, [])

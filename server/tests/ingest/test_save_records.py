@@ -184,3 +184,13 @@ def test_only_a_change_is_published():
         save_as_editor("quakes", build_quake())
 
         assert subscription.get_message(timeout=10)["data"] == b"quakes"
+
+
+def test_editors_body_that_escaping_makes_too_long_is_refused(database):
+    with pytest.raises(ApiError, match="exceeds max_length=500000"):
+        save_as_editor("articles", build_article(body_html="&" * 100_001))
+
+
+def test_editors_body_past_the_nesting_limit_is_refused(database):
+    with pytest.raises(ApiError, match="exceeds max_nesting_depth=1000"):
+        save_as_editor("articles", build_article(body_html="<div>" * 1001))

@@ -62,6 +62,12 @@ def test_worker_that_lost_its_lease_saves_nothing(source):
     assert load_visible_values("quakes") == []
 
 
+def test_killed_poll_marks_the_source_as_failing(source):
+    lease_source(source, NOW)
+
+    assert lease_source(source, LEASE_END).failing_since == LEASE_END
+
+
 def test_late_start_does_not_shift_the_15_second_schedule(source):
     assert lease_source(source, NOW + 2 * SECOND).next_poll_at == NOW + 15 * SECOND
 

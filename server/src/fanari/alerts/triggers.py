@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import Select, Text, any_, func, literal, select
+from sqlalchemy import Select, Text, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Session
 
@@ -15,7 +15,7 @@ from fanari.alerts.templates import get_templates
 from fanari.alerts.top_beach import evaluate_top_beach, lock_top_beach
 from fanari.content.articles.models import ArticleRow
 from fanari.content.articles.schemas import Article
-from fanari.content.content_row import RowT, select_visible_rows
+from fanari.content.content_row import RowT, match_ids, select_visible_rows
 from fanari.content.events.models import EventRow
 from fanari.content.events.schemas import Event
 from fanari.content.quakes.models import QuakeRow
@@ -63,10 +63,9 @@ def create_time_based_alerts(session: Session, *, now: datetime) -> None:
 
 
 def select_rows_by_id(model: type[RowT], ids: Collection[str]) -> Select[tuple[RowT]]:
-    # One array parameter: an import can exceed PostgreSQL's limit of 65,535 parameters.
-    has_id = model.id == any_(literal(list(ids), ARRAY(Text)))
+    statement = select_visible_rows(model).where(match_ids(model.id, ids))
     # The write path uses bulk statements, so rows that the session already holds are stale.
-    return select_visible_rows(model).where(has_id).execution_options(populate_existing=True)
+    return statement.execution_options(populate_existing=True)
 
 
 def draft_breaking_alerts(

@@ -1,7 +1,20 @@
+from collections.abc import Collection
 from datetime import datetime
 from typing import TypeVar
 
-from sqlalchemy import ForeignKey, Select, false, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    ForeignKey,
+    Select,
+    SQLColumnExpression,
+    Text,
+    any_,
+    cast,
+    false,
+    func,
+    select,
+)
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from fanari.core.database import Base
@@ -41,3 +54,8 @@ def get_visible_row(session: Session, model: type[RowT], row_id: str) -> RowT:
     if row is None:
         raise NotFoundError(f"record of {model.__tablename__}", row_id)
     return row
+
+
+def match_ids(column: SQLColumnExpression[str], row_ids: Collection[str]) -> ColumnElement[bool]:
+    """Like `column.in_(row_ids)`, with one parameter. PostgreSQL accepts at most 65,535."""
+    return column == any_(cast(list(row_ids), ARRAY(Text)))

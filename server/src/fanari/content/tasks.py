@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from fanari.content.articles.ranking import refresh_article_ranking
+from fanari.content.locking import lock_record_type
 from fanari.content.record_type import RecordType
 from fanari.core.change_events import publish_change_after_commit
 from fanari.core.clock import get_current_time
@@ -11,6 +12,8 @@ from fanari.core.task_queue import celery_app, schedule_periodic_task
 @celery_app.task
 def expire_article_priorities() -> None:
     with open_session() as session:
+        # A poll updates the same rows in another order, which could deadlock.
+        lock_record_type(session, RecordType.ARTICLES)
         if refresh_article_ranking(session, now=get_current_time()):
             publish_change_after_commit(session, RecordType.ARTICLES)
 

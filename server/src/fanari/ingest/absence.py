@@ -2,13 +2,13 @@
 
 from sqlalchemy import ColumnElement, func
 
+from fanari.content.content_row import match_ids
 from fanari.content.content_types import CONTENT_TYPES
 from fanari.content.events.models import EventRow
 from fanari.content.record_type import RecordType
 from fanari.ingest.batch import RecordBatch
 from fanari.ingest.origin import EditorOrigin, Origin
 from fanari.ingest.ownership import expand_row_ids
-from fanari.ingest.stored_rows import match_ids
 from fanari.ingest.type_rules import PERIOD_FIELDS
 
 

@@ -6,13 +6,13 @@ from datetime import datetime
 
 from fanari.content.cameras.models import CameraRow
 from fanari.content.content_row import select_visible_rows
+from fanari.content.locking import lock_record_type
 from fanari.content.record_type import RecordType
 from fanari.core.change_events import publish_change_after_commit
 from fanari.core.database import open_session
 from fanari.core.http_client import FetchError, HttpClient
 from fanari.ingest.formats.hls_playlist import MasterPlaylist, MediaPlaylist, parse_playlist
 from fanari.ingest.formats.parsing import FormatError
-from fanari.ingest.save_records import lock_record_type
 from fanari.ingest.settings import IngestSettings
 from fanari.ingest.urls import resolve_url
 

@@ -10,7 +10,7 @@ from pydantic import ValidationError
 from pydantic_core import to_json
 
 from fanari.content.record_type import RecordType
-from fanari.core.clock import get_current_time
+from fanari.core.clock import format_utc_time, get_current_time
 from fanari.core.database import open_session
 from fanari.core.errors import ApiError
 from fanari.core.http_client import MAX_RESPONSE_BYTES, FetchError
@@ -84,7 +84,8 @@ def print_file_records(
     record_type = record_type or next(iter(source_format.record_types))
     options = parse_options(assignments)
     try:
-        source_format.validate_usage(record_type, options)
+        source_format.validate_record_type(record_type)
+        source_format.validate_options(options)
     except ValueError as error:
         raise typer.BadParameter(str(error)) from error
     with file.open("rb") as stream:
@@ -171,9 +172,9 @@ def poll_until_complete(source: SourceRow) -> bool:
 
 def describe_source(source: SourceRow) -> str:
     if source.failing_since:
-        state = f"failing since {source.failing_since:%Y-%m-%dT%H:%M:%SZ}: {source.last_error}"
+        state = f"failing since {format_utc_time(source.failing_since)}: {source.last_error}"
     elif source.last_success_at:
-        state = f"last success {source.last_success_at:%Y-%m-%dT%H:%M:%SZ}"
+        state = f"last success {format_utc_time(source.last_success_at)}"
     else:
         state = "not polled yet"
     interval = f"{source.interval_seconds} s"

@@ -2,10 +2,12 @@
 
 import html
 import re
+from itertools import accumulate
 
 import nh3
 from selectolax.lexbor import LexborHTMLParser, LexborNode
 
+from fanari.core.http_client import FetchError, FetchErrorCode
 from fanari.ingest.urls import get_http_host, resolve_media_url, resolve_url
 
 INVISIBLE_TAGS = ["button", "noscript", "script", "select", "style", "svg", "template", "textarea"]
@@ -25,9 +27,15 @@ TRACKER_URL = re.compile(
     r"|doubleclick\.net|scorecardresearch\.com|facebook\.com/tr|feedburner\.com/~r)\b",
     re.I,
 )
+# WordPress feeds and text pasted from Facebook load each emoji from that company's server.
+EMOJI_IMAGE_URL = re.compile(r"https?://(s\.w\.org|s\d\.wp\.com|static\.xx\.fbcdn\.net)/.*emoji")
 YOUTUBE_PLAYER_URL = re.compile(
     r"https?://(?:www\.)?youtube(?:-nocookie)?\.com/embed/(?!videoseries)([\w-]{11})(?:\?.*)?"
 )
+# Parsing time grows with the square of the depth.
+MAX_NESTING_DEPTH = 1000
+# Any tag but those of void elements and of elements whose end tag is optional.
+NESTING_TAG = re.compile(r"<(/?)(?!(?:br|dd|dt|hr|img|li|option|p|td|th|tr|wbr)[\s/>])[a-z]", re.I)
 
 cleaner = nh3.Cleaner(
     tags=(nh3.ALLOWED_TAGS | {"tfoot"}) - {"area", "map"},
@@ -42,6 +50,12 @@ cleaner = nh3.Cleaner(
     url_schemes={"http", "https", "mailto", "tel"},
     url_relative="deny",
 )
+
+
+class HtmlDepthError(FetchError):
+    def __init__(self) -> None:
+        message = f"HTML exceeds max_nesting_depth={MAX_NESTING_DEPTH}"
+        super().__init__(FetchErrorCode.INVALID_CONTENT, message)
 
 
 def sanitize_html(content: str, *, base_url: str) -> str:
@@ -60,6 +74,9 @@ def sanitize_html(content: str, *, base_url: str) -> str:
 
 def parse_html_body(content: str) -> LexborNode:
     """Parse an HTML fragment, without the elements that show no content."""
+    depths = accumulate(-1 if slash else 1 for slash in NESTING_TAG.findall(content))
+    if max(depths, default=0) > MAX_NESTING_DEPTH:
+        raise HtmlDepthError
     document = LexborHTMLParser(f"<body>{content}")
     document.strip_tags(INVISIBLE_TAGS)
     assert document.body is not None
@@ -94,7 +111,9 @@ def replace_embed_with_link(embed: LexborNode, base_url: str) -> None:
 
 def rewrite_image(image: LexborNode, base_url: str) -> None:
     url = find_source_url(image, base_url)
-    if url is None or is_tracking_pixel(image, url):
+    if url and EMOJI_IMAGE_URL.match(url):
+        image.replace_with(image.attributes.get("alt") or "")
+    elif url is None or is_tracking_pixel(image, url):
         image.decompose()
     else:
         image.attrs["src"] = url
@@ -103,7 +122,8 @@ def rewrite_image(image: LexborNode, base_url: str) -> None:
 def is_tracking_pixel(element: LexborNode, url: str) -> bool:
     attributes = element.attributes
     return bool(
-        PIXEL_DIMENSION.fullmatch(attributes.get("width") or "")
+        "hidden" in attributes
+        or PIXEL_DIMENSION.fullmatch(attributes.get("width") or "")
         or PIXEL_DIMENSION.fullmatch(attributes.get("height") or "")
         or PIXEL_STYLE.search(attributes.get("style") or "")
         or TRACKER_URL.match(url)

@@ -3,6 +3,8 @@
 import hashlib
 import re
 
+from httpx2 import URL
+
 from fanari.content.record import RECORD_ID_PATTERN
 
 MAX_PREFIX_LENGTH = 100
@@ -30,6 +32,11 @@ def derive_occurrence_id(series_id: str, occurrence_key: str) -> str:
     return f"{series_id}.{occurrence_key}"
 
 
-def qualify_record_id(record_id: str, source_url: str) -> str:
+def derive_id_suffix(source_url: str) -> str:
+    """Two feeds may differ only in their query. A new password must not change any id."""
+    return calculate_digest(str(URL(source_url).copy_with(userinfo=b"")), 8)
+
+
+def qualify_record_id(record_id: str, id_suffix: str) -> str:
     """Return the id under which a source's record is stored if another record has `record_id`."""
-    return derive_record_id(f"{record_id}-{calculate_digest(source_url, 8)}")
+    return derive_record_id(f"{record_id}-{id_suffix}")

@@ -1,14 +1,22 @@
 """Who is writing: a source or an editor."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from functools import cached_property
+
+from fanari.ingest.identity import derive_id_suffix
 
 
 @dataclass(frozen=True)
 class SourceOrigin:
     source_id: int
-    display_url: str
+    # May hold credentials.
+    url: str = field(repr=False)
     # Whether newly listed events are announced.
     should_alert: bool = True
+
+    @cached_property
+    def id_suffix(self) -> str:
+        return derive_id_suffix(self.url)
 
 
 @dataclass(frozen=True)

@@ -18,7 +18,7 @@ def expand_row_ids(
     """Return every row id under which `origin` may have stored `record_ids`."""
     if isinstance(origin, EditorOrigin) or record_type not in MULTI_SOURCE_TYPES:
         return set(record_ids)
-    return {*record_ids, *(qualify_record_id(item, origin.display_url) for item in record_ids)}
+    return {*record_ids, *(qualify_record_id(item, origin.id_suffix) for item in record_ids)}
 
 
 def require_editable_rows(stored_rows: Collection[StoredRow]) -> None:
@@ -36,7 +36,7 @@ def assign_row(
         return record
 
     row = stored_rows.get(record.get_row_id())
-    qualified_row = stored_rows.get(qualify_record_id(record.get_row_id(), origin.display_url))
+    qualified_row = stored_rows.get(qualify_record_id(record.get_row_id(), origin.id_suffix))
     if qualified_row or (row and not is_same_record(record_type, record, row, origin)):
         record, row = qualify_record(record, origin), qualified_row
     if row and row.source_id not in (None, origin.source_id) and not row.is_missing:
@@ -54,7 +54,7 @@ def is_same_record(
 
 
 def qualify_record(record: Record, origin: SourceOrigin) -> Record:
-    new_ids = {"id": qualify_record_id(record.get_row_id(), origin.display_url)}
+    new_ids = {"id": qualify_record_id(record.get_row_id(), origin.id_suffix)}
     if isinstance(record, Event) and record.series_id:
-        new_ids["series_id"] = qualify_record_id(record.series_id, origin.display_url)
+        new_ids["series_id"] = qualify_record_id(record.series_id, origin.id_suffix)
     return record.model_copy(update=new_ids)

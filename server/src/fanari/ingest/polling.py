@@ -12,14 +12,15 @@ from sqlalchemy.orm import Session
 
 from fanari.content.content_types import CONTENT_TYPES
 from fanari.content.freshness import mark_data_updated
+from fanari.content.locking import lock_record_type
 from fanari.core.clock import get_current_time
 from fanari.core.database import open_session
 from fanari.core.http_client import FetchError, FetchErrorCode
 from fanari.ingest.models import SourceRow
 from fanari.ingest.origin import SourceOrigin
 from fanari.ingest.readers.reading import PollStep
-from fanari.ingest.save_records import SaveResult, lock_record_type, save_records
-from fanari.ingest.schedule import acquire_lease, calculate_retry_delay
+from fanari.ingest.save_records import SaveResult, save_records
+from fanari.ingest.schedule import acquire_lease, calculate_retry_delay, mark_source_failing
 from fanari.ingest.schemas import SourceDefinition
 from fanari.ingest.source_reader import read_source
 from fanari.ingest.sources import request_poll
@@ -121,7 +122,7 @@ def save_step(leased_source: SourceRow, step: PollStep, *, now: datetime) -> Sav
     with open_session() as session:
         source = lock_leased_source(session, leased_source)
         is_first_poll = source.last_success_at is None
-        origin = SourceOrigin(source.id, source.display_url, should_alert=not is_first_poll)
+        origin = SourceOrigin(source.id, source.url, should_alert=not is_first_poll)
         result = save_records(session, source.record_type, step.batch, origin=origin, now=now)
 
         skipped_items = [item.model_dump() for item in result.skipped_items]
@@ -161,11 +162,6 @@ def record_success(
 
 
 def record_failure(source: SourceRow, error: FetchError, *, started_at: datetime) -> None:
-    logger.warning("poll failed (source_id=%s, code=%s): %s", source.id, error.code, error)
-    source.last_error_at = started_at
-    source.last_error_code = error.code
-    source.last_error = str(error)
-    source.failing_since = source.failing_since or started_at
-    source.failure_count += 1
+    mark_source_failing(source, error, failed_at=started_at)
     interval = timedelta(seconds=source.interval_seconds)
     source.next_poll_at = started_at + calculate_retry_delay(interval, source.failure_count)

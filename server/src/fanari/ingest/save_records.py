@@ -5,29 +5,29 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import datetime
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
 from fanari.alerts.triggers import create_alerts
 from fanari.content.articles.ranking import refresh_article_ranking
-from fanari.content.articles.schemas import Article
+from fanari.content.content_row import match_ids
 from fanari.content.content_types import CONTENT_TYPES
 from fanari.content.freshness import mark_data_updated
+from fanari.content.locking import lock_record_type
 from fanari.content.record import Record
 from fanari.content.record_type import RecordType
 from fanari.core.change_events import publish_change_after_commit
 from fanari.core.errors import NotFoundError
 from fanari.ingest.absence import build_absence_condition
 from fanari.ingest.batch import RecordBatch, SkippedItem
-from fanari.ingest.html_sanitizer import sanitize_html
+from fanari.ingest.editor_input import prepare_editor_batch
 from fanari.ingest.models import SourceRow
 from fanari.ingest.origin import EditorOrigin, Origin, get_editor_email, get_source_id
-from fanari.ingest.ownership import assign_row, expand_row_ids, require_editable_rows
-from fanari.ingest.screening import require_storable_records, screen_batch
+from fanari.ingest.ownership import assign_row, expand_row_ids
+from fanari.ingest.screening import screen_batch
 from fanari.ingest.stored_rows import (
     load_stored_rows,
     mark_rows_missing,
-    match_ids,
     update_rows,
     upsert_rows,
 )
@@ -44,11 +44,6 @@ class SaveResult:
     removed_ids: list[str] = field(default_factory=list)
     unchanged_count: int = 0
     skipped_items: list[SkippedItem] = field(default_factory=list)
-
-
-def lock_record_type(session: Session, record_type: RecordType) -> None:
-    """Serialise the writers of `record_type` until the transaction ends."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"records:{record_type}"))))
 
 
 def save_records(
@@ -90,23 +85,6 @@ def apply_override(
     condition = (model.id == row_id) & differs
     changed_ids = update_rows(session, model, condition, values, origin=origin, now=now)
     finish_write(session, record_type, changed_ids, origin=origin, now=now)
-
-
-def prepare_editor_batch(
-    session: Session, record_type: RecordType, batch: RecordBatch
-) -> RecordBatch:
-    require_storable_records(batch.records)
-    stored_rows = load_stored_rows(session, record_type, batch.get_mentioned_ids())
-    require_editable_rows(stored_rows.values())
-    # A source's HTML was sanitised while it was parsed.
-    return replace(batch, records=[sanitize_record(record) for record in batch.records])
-
-
-def sanitize_record(record: Record) -> Record:
-    if not isinstance(record, Article):
-        return record
-    body_html = sanitize_html(record.body_html, base_url=record.url)
-    return record.model_copy(update={"body_html": body_html})
 
 
 def calculate_content_hash(record_type: RecordType, record: Record) -> str:

@@ -1,5 +1,6 @@
 """When each source is polled. Due times and leases are in PostgreSQL; the broker only delivers."""
 
+import logging
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -7,6 +8,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from fanari.content.record_type import RecordType
+from fanari.core.http_client import FetchError, FetchErrorCode
 from fanari.core.task_queue import QueueName
 from fanari.ingest.models import SourceRow
 
@@ -14,6 +16,8 @@ from fanari.ingest.models import SourceRow
 ENQUEUE_TIMEOUT = timedelta(seconds=10)
 MAX_BACKOFF_DOUBLINGS = 2
 MAX_BACKOFF = timedelta(minutes=15)
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -55,6 +59,10 @@ def acquire_lease(session: Session, source_id: int, *, now: datetime) -> SourceR
     source = session.scalar(statement.with_for_update())
     if source is None:
         return None
+    if source.leased_until:
+        # A poll that was killed could not record its own failure.
+        error = FetchError(FetchErrorCode.TIMEOUT, "the previous poll did not finish in its lease")
+        mark_source_failing(source, error, failed_at=now)
     source.enqueued_at = None
     source.leased_until = now + timedelta(seconds=get_poll_limits(source.record_type).lease_seconds)
     # Counting from the due time keeps scheduling delays from adding up.
@@ -67,3 +75,12 @@ def acquire_lease(session: Session, source_id: int, *, now: datetime) -> SourceR
 def calculate_retry_delay(interval: timedelta, failure_count: int) -> timedelta:
     backoff: timedelta = interval * 2 ** min(failure_count - 1, MAX_BACKOFF_DOUBLINGS)
     return max(interval, min(backoff, MAX_BACKOFF))
+
+
+def mark_source_failing(source: SourceRow, error: FetchError, *, failed_at: datetime) -> None:
+    logger.warning("poll failed (source_id=%s, code=%s): %s", source.id, error.code, error)
+    source.last_error_at = failed_at
+    source.last_error_code = error.code
+    source.last_error = str(error)
+    source.failing_since = source.failing_since or failed_at
+    source.failure_count += 1

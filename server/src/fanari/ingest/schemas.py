@@ -1,7 +1,14 @@
 from datetime import datetime
-from typing import Annotated, Self
+from typing import Annotated
 
-from pydantic import AfterValidator, ConfigDict, Field, HttpUrl, model_validator
+from pydantic import (
+    AfterValidator,
+    ConfigDict,
+    Field,
+    HttpUrl,
+    ValidationInfo,
+    field_validator,
+)
 
 from fanari.content.record_type import RecordType
 from fanari.core.http_client import FetchErrorCode
@@ -32,10 +39,19 @@ class SourceDefinition(ApiModel):
         default=None, description="Null for the default of the record type."
     )
 
-    @model_validator(mode="after")
-    def validate_format(self) -> Self:
-        SOURCE_FORMATS[self.format].validate_usage(self.record_type, self.options)
-        return self
+    @field_validator("format")
+    @classmethod
+    def validate_format(cls, format_name: FormatName, info: ValidationInfo) -> FormatName:
+        if "record_type" in info.data:
+            SOURCE_FORMATS[format_name].validate_record_type(info.data["record_type"])
+        return format_name
+
+    @field_validator("options")
+    @classmethod
+    def validate_options(cls, options: dict[str, str], info: ValidationInfo) -> dict[str, str]:
+        if "format" in info.data:
+            SOURCE_FORMATS[info.data["format"]].validate_options(options)
+        return options
 
 
 class SourceStatus(ApiModel):

@@ -1,6 +1,8 @@
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 
+from pydantic_core import PydanticCustomError
+
 from fanari.content.record_type import RecordType
 from fanari.ingest.format_name import FormatName
 from fanari.ingest.formats.article_fields import BREAKING_TAG_OPTION
@@ -26,14 +28,28 @@ class SourceFormat:
     option_names: Collection[str] = ()
     reader: Reader = read_document
 
-    def validate_usage(self, record_type: RecordType, options: Mapping[str, str]) -> None:
+    def validate_record_type(self, record_type: RecordType) -> None:
         if record_type not in self.record_types:
-            supported_types = ", ".join(sorted(self.record_types))
-            raise ValueError(f"this format supplies {supported_types}, not {record_type}")
+            raise PydanticCustomError(
+                "unsupported_record_type",
+                "this format supplies {supported_types}, not {record_type}",
+                {
+                    "record_type": record_type,
+                    "supported_types": ", ".join(sorted(self.record_types)),
+                },
+            )
+
+    def validate_options(self, options: Mapping[str, str]) -> None:
         for name in options:
             if name not in self.option_names:
-                supported_names = ", ".join(self.option_names) or "none"
-                raise ValueError(f"unknown option {name!r} (supported options: {supported_names})")
+                raise PydanticCustomError(
+                    "unknown_option",
+                    "unknown option '{option_name}' (supported options: {supported_names})",
+                    {
+                        "option_name": name,
+                        "supported_names": ", ".join(self.option_names) or "none",
+                    },
+                )
 
 
 SOURCE_FORMATS = {

@@ -1,11 +1,12 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
+from fanari.content.content_types import CONTENT_TYPES
+from fanari.content.locking import lock_record_type
 from fanari.core.errors import ApiError, NotFoundError
 from fanari.ingest.models import SourceRow
-from fanari.ingest.save_records import lock_record_type
 from fanari.ingest.schemas import SourceDefinition
 from fanari.ingest.type_rules import DEFAULT_INTERVAL_SECONDS, INTERVAL_SECONDS, MULTI_SOURCE_TYPES
 
@@ -35,7 +36,19 @@ def add_source(session: Session, definition: SourceDefinition, *, now: datetime)
         session.add(source)
     configure_source(source, definition, now=now)
     session.flush()
+    if record_type not in MULTI_SOURCE_TYPES:
+        reassign_orphaned_rows(session, source)
     return source
+
+
+def reassign_orphaned_rows(session: Session, source: SourceRow) -> None:
+    """Give `source` the unedited rows of a removed source, so that it hides those it does not list.
+
+    Otherwise a change of agency would show each earthquake twice, under two ids.
+    """
+    model = CONTENT_TYPES[source.record_type].model
+    is_orphaned = model.source_id.is_(None) & model.changed_by.is_(None)
+    session.execute(update(model).where(is_orphaned).values(source_id=source.id))
 
 
 def configure_source(source: SourceRow, definition: SourceDefinition, *, now: datetime) -> None:
@@ -52,6 +65,8 @@ def configure_source(source: SourceRow, definition: SourceDefinition, *, now: da
         # Everything is read again, and a poll that is running with the old settings is void.
         source.cursor = {}
         source.leased_until = None
+        # The next poll counts as the first, or another calendar's events would all alert.
+        source.last_success_at = None
         source.next_poll_at = now
 
 

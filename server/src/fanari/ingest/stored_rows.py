@@ -5,12 +5,10 @@ from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     JSON,
     ColumnElement,
     Row,
     Text,
-    any_,
     cast,
     false,
     func,
@@ -21,7 +19,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from fanari.content.content_row import ContentRow
+from fanari.content.content_row import ContentRow, match_ids
 from fanari.content.content_types import CONTENT_TYPES
 from fanari.content.record_type import RecordType
 from fanari.ingest.origin import Origin, get_editor_email, get_source_id
@@ -31,11 +29,6 @@ STATE_COLUMNS = {"id", "source_id", "content_hash", "is_missing", "title", "publ
 INSERT_ONLY_COLUMNS = {"id", "created_at"}
 
 StoredRow = Row[Any]
-
-
-def match_ids(column: Any, row_ids: Collection[str]) -> ColumnElement[bool]:
-    """Like `column.in_(row_ids)`, with one parameter however many ids there are."""
-    return any_(cast(list(row_ids), ARRAY(Text))) == column  # type: ignore[no-any-return]
 
 
 def load_stored_rows(

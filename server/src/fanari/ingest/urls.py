@@ -4,15 +4,21 @@ from urllib.parse import urljoin, urlsplit
 MASK = "***"
 # Any other query parameter could be a secret.
 PUBLIC_PARAMETERS = {"cat", "categories", "feed", "format", "ical", "lang", "rest_route", "tags"}
-# Google Calendar puts its secret in the path.
-PRIVATE_CALENDAR_TOKEN = re.compile(r"(?<=/private-)[0-9a-f]{16,}")
+# Private calendars, published spreadsheets and members' podcasts put their secret in the path.
+PATH_WORD = re.compile(r"[\w=-]+")
+# A UUID, or 16 letters and digits in a row with a digit among them.
+TOKEN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}|(?=[a-z]{0,15}\d)[a-z0-9]{16}", re.I)
 
 
 def remove_credentials(url: str) -> str:
-    """Return `url` without its userinfo, query and fragment."""
+    """Return `url` without its userinfo, query, fragment and the tokens in its path."""
     parts = urlsplit(url)
     host = parts.netloc.rpartition("@")[2]
-    return f"{parts.scheme}://{host}{PRIVATE_CALENDAR_TOKEN.sub(MASK, parts.path)}"
+    return f"{parts.scheme}://{host}{PATH_WORD.sub(mask_token, parts.path)}"
+
+
+def mask_token(word: re.Match[str]) -> str:
+    return MASK if TOKEN.search(word[0]) else word[0]
 
 
 def redact_url(url: str) -> str:

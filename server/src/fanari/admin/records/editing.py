@@ -9,12 +9,13 @@ from sqlalchemy.orm import Session
 from fanari.admin.records.editable_types import EditableType
 from fanari.admin.records.queries import find_row, get_row
 from fanari.content.content_row import ContentRow
+from fanari.content.locking import lock_record_type
 from fanari.content.record import Record
 from fanari.core.clock import format_utc_time
 from fanari.core.errors import ApiError, ErrorValues
 from fanari.ingest.batch import RecordBatch
 from fanari.ingest.origin import EditorOrigin
-from fanari.ingest.save_records import apply_override, lock_record_type, save_records
+from fanari.ingest.save_records import apply_override, save_records
 
 # No form holds these. An article's rank is set by a promotion or a confirmation, which expire.
 PRESERVED_FIELDS = {"id", "created_at", "series_id", "priority", "is_breaking"}

@@ -10,9 +10,10 @@ from sqlalchemy.orm import Session
 from fanari.admin.records.queries import select_existing_rows
 from fanari.admin.sheets.matching import match_rows
 from fanari.admin.sheets.schemas import SheetCounts, SheetPreview, SheetRowAction, SheetRowPreview
-from fanari.content.content_row import ContentRow
+from fanari.content.content_row import ContentRow, match_ids
 from fanari.content.content_types import CONTENT_TYPES
 from fanari.content.events.schemas import Event
+from fanari.content.locking import lock_record_type
 from fanari.content.record_type import RecordType
 from fanari.core.errors import ApiError
 from fanari.ingest.batch import RecordBatch
@@ -21,8 +22,7 @@ from fanari.ingest.formats.sheet.parser import Sheet, read_sheet
 from fanari.ingest.formats.sheet.problems import SheetProblemCode, UnusableSheetError, build_problem
 from fanari.ingest.formats.sheet.rows import SheetRow
 from fanari.ingest.origin import EditorOrigin
-from fanari.ingest.save_records import lock_record_type, save_records
-from fanari.ingest.stored_rows import match_ids
+from fanari.ingest.save_records import save_records
 from fanari.ingest.type_rules import PERIOD_FIELDS
 
 MAX_ISLAND_DAY_LENGTH = timedelta(hours=25)

@@ -15,12 +15,13 @@ from fanari.alerts.previews import would_top_beach_alert
 from fanari.content.beaches.models import BeachRankRow, BeachRow
 from fanari.content.beaches.queries import find_latest_ranking
 from fanari.content.beaches.schemas import BeachDetails, BeachRank
+from fanari.content.locking import lock_record_type
 from fanari.content.record_type import RecordType
 from fanari.core.errors import ApiError
 from fanari.core.island_time import get_island_date
 from fanari.ingest.batch import RecordBatch
 from fanari.ingest.origin import EditorOrigin
-from fanari.ingest.save_records import apply_override, lock_record_type, save_records
+from fanari.ingest.save_records import apply_override, save_records
 from fanari.push.subscriptions import count_recipients
 from fanari.push.topics import Topic
 

@@ -5,6 +5,7 @@ from sqlalchemy import case, func, update
 from sqlalchemy.orm import Session
 
 from fanari.content.articles.models import ArticleRow
+from fanari.content.content_row import match_ids
 
 BREAKING_PRIORITY = 100
 BREAKING_DURATION = timedelta(hours=12)
@@ -30,11 +31,12 @@ def refresh_article_ranking(
     statement = (
         update(ArticleRow)
         .where(
-            ArticleRow.id.in_(changed_ids) | ArticleRow.assigned_priority.is_not(None),
+            match_ids(ArticleRow.id, changed_ids) | ArticleRow.assigned_priority.is_not(None),
             ArticleRow.assigned_priority.is_distinct_from(assigned_priority)
             | (ArticleRow.is_breaking_active != is_breaking_active),
         )
         .values(assigned_priority=assigned_priority, is_breaking_active=is_breaking_active)
         .returning(ArticleRow.id)
+        .execution_options(synchronize_session=False)
     )
     return list(session.scalars(statement))

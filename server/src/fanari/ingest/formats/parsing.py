@@ -15,7 +15,7 @@ from fanari.core.http_client import FetchError, FetchErrorCode
 from fanari.core.island_time import TimeRange
 from fanari.core.schemas import normalize_public_url
 from fanari.ingest.batch import ALL_TIME, RecordBatch, SkippedItem
-from fanari.ingest.html_sanitizer import sanitize_html
+from fanari.ingest.html_sanitizer import HtmlDepthError, sanitize_html
 from fanari.ingest.identity import derive_record_id
 from fanari.ingest.type_rules import ARCHIVED_TYPES, PERIOD_FIELDS
 from fanari.ingest.urls import resolve_media_url, resolve_url
@@ -57,14 +57,16 @@ def add_item(
     field_names = get_field_names(context.record_type)
     values = {field_names.get(key, key): value for key, value in fields.items()}
     values = {name: normalize_value(name, value, context) for name, value in values.items()}
-    if isinstance(values.get("body_html"), str):
-        base_url = resolve_media_url(str(values.get("url") or ""), context.base_url)
-        values["body_html"] = sanitize_html(values["body_html"], base_url=base_url)
+    record_id = values["id"] if isinstance(values.get("id"), str) else None
     try:
+        if isinstance(values.get("body_html"), str):
+            base_url = resolve_media_url(str(values.get("url") or ""), context.base_url)
+            values["body_html"] = sanitize_html(values["body_html"], base_url=base_url)
         batch.records.append(CONTENT_TYPES[context.record_type].schema.model_validate(values))
     except ValidationError as error:
-        record_id = values["id"] if isinstance(values.get("id"), str) else None
         skip_item(batch, label, describe_validation_error(error), record_id)
+    except HtmlDepthError as error:
+        skip_item(batch, label, str(error), record_id)
 
 
 def skip_item(batch: RecordBatch, label: str, reason: str, record_id: str | None = None) -> None:

@@ -16,8 +16,8 @@ from fanari.ingest.formats.feed_document import (
     get_title,
     parse_feed_document,
 )
-from fanari.ingest.formats.parsing import ParseContext, choose_image_url
-from fanari.ingest.html_sanitizer import find_first_image_url, sanitize_html
+from fanari.ingest.formats.parsing import ParseContext, choose_image_url, skip_item
+from fanari.ingest.html_sanitizer import HtmlDepthError, find_first_image_url, sanitize_html
 from fanari.ingest.identity import derive_record_id
 from fanari.ingest.plain_text import build_excerpt, convert_html_to_line
 from fanari.ingest.urls import resolve_media_url
@@ -33,10 +33,14 @@ def parse_rss(content: bytes, context: ParseContext) -> RecordBatch:
     context = replace(context, base_url=document.base_url)
     batch = RecordBatch()
     for entry in document.entries:
+        record_id = derive_record_id(get_entry_id(entry))
         if WORDPRESS_PASSWORD_FORM.search(get_body_html(entry)):
-            batch.withdrawn_ids.add(derive_record_id(get_entry_id(entry)))
-        else:
+            batch.withdrawn_ids.add(record_id)
+            continue
+        try:
             add_entry(batch, entry, build_article_fields(entry, document.channel, context), context)
+        except HtmlDepthError as error:
+            skip_item(batch, entry.get("title") or record_id, str(error), record_id)
     return batch
 
 

@@ -20,6 +20,7 @@ from fanari.ingest.formats.parsing import (
     describe_validation_error,
     skip_item,
 )
+from fanari.ingest.html_sanitizer import HtmlDepthError
 from fanari.ingest.plain_text import build_excerpt, convert_html_to_line
 
 STICKY_PRIORITY = 50
@@ -75,17 +76,21 @@ def parse_wordpress(content: bytes, context: ParseContext) -> RecordBatch:
     for item_number, item in enumerate(parse_post_array(content), start=1):
         reference = parse_reference(item)
         label = f"post {reference.id}" if reference else f"item {item_number}"
+        record_id = reference.get_record_id() if reference else None
         try:
-            post = Post.model_validate(item)
+            add_post(batch, Post.model_validate(item), label, context)
         except ValidationError as error:
-            record_id = reference.get_record_id() if reference else None
             skip_item(batch, label, describe_validation_error(error), record_id)
-            continue
-        if post.content.protected:
-            batch.withdrawn_ids.add(post.get_record_id())
-        else:
-            add_item(batch, build_article_fields(post, context), label=label, context=context)
+        except HtmlDepthError as error:
+            skip_item(batch, label, str(error), record_id)
     return batch
+
+
+def add_post(batch: RecordBatch, post: Post, label: str, context: ParseContext) -> None:
+    if post.content.protected:
+        batch.withdrawn_ids.add(post.get_record_id())
+    else:
+        add_item(batch, build_article_fields(post, context), label=label, context=context)
 
 
 def parse_post_array(content: bytes) -> list[object]:

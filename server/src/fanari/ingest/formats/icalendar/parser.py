@@ -24,6 +24,7 @@ from fanari.ingest.formats.parsing import (
     decode_text,
     skip_item,
 )
+from fanari.ingest.html_sanitizer import HtmlDepthError
 from fanari.ingest.identity import derive_series_id
 from fanari.ingest.plain_text import convert_html_to_text
 
@@ -55,7 +56,7 @@ def parse_icalendar(content: bytes, context: ParseContext) -> RecordBatch:
         try:
             for occurrence in expand_series(series_id, components, today_start):
                 add_occurrence(batch, occurrence, context)
-        except MALFORMED_INPUT_ERRORS as error:
+        except (*MALFORMED_INPUT_ERRORS, HtmlDepthError) as error:
             skip_item(batch, get_label(components[0]), str(error), series_id)
     if components_by_series:
         batch.coverage = TimeRange(today_start, ALL_TIME.end)
