@@ -11,6 +11,7 @@ import { CreditsScreen } from '../screens/CreditsScreen';
 import { EarthquakeSafetyScreen } from '../screens/EarthquakeSafetyScreen';
 import { EventScreen } from '../screens/EventScreen';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
+import { NoticesScreen } from '../screens/NoticesScreen';
 import { PlayerScreen } from '../screens/PlayerScreen';
 import { PodcastScreen } from '../screens/PodcastScreen';
 import { QuakeScreen } from '../screens/QuakeScreen';
@@ -57,6 +58,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="WordArchive" component={WordArchiveScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="Notices" component={NoticesScreen} />
       <Stack.Screen name="RecentAlerts" component={RecentAlertsScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
       <Stack.Screen

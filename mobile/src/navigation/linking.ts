@@ -44,6 +44,7 @@ export const linking: LinkingOptions<StackParamList> = {
       WordArchive: 'words',
       Settings: 'settings',
       Credits: 'credits',
+      Notices: 'notices',
       RecentAlerts: 'alerts',
       NotFound: '*',
     },

@@ -37,6 +37,7 @@ export type StackParamList = {
   WordArchive: { query?: string } | undefined;
   Settings: undefined;
   Credits: undefined;
+  Notices: undefined;
   RecentAlerts: undefined;
   NotFound: undefined;
 };

@@ -15,10 +15,11 @@ import { APP_NAME, APP_VERSION, CREDIT_SECTIONS } from '../config/credits';
 import { ISLAND } from '../config/island';
 import { useOpenLink } from '../hooks/useOpenLink';
 import { useLanguage } from '../i18n/useLanguage';
+import type { StackScreenProps } from '../navigation/routes';
 
 const APP_ICON = require('../../assets/icon.png') as number;
 
-export function CreditsScreen(): ReactElement {
+export function CreditsScreen({ navigation }: StackScreenProps<'Credits'>): ReactElement {
   const { t } = useTranslation('settings');
   const language = useLanguage();
   const openLink = useOpenLink();
@@ -51,6 +52,13 @@ export function CreditsScreen(): ReactElement {
             </RowGroup>
           </Fragment>
         ))}
+        <RowGroup>
+          <Row
+            icon="document-text"
+            title={t('credits.notices')}
+            onPress={() => navigation.navigate('Notices')}
+          />
+        </RowGroup>
       </ScreenScrollView>
     </Screen>
   );

@@ -54,6 +54,7 @@ export const settings: Translation<typeof english> = {
     title: 'Ευχαριστίες',
     tagline: 'Η {{island}} στην τσέπη σας',
     version: 'Έκδοση {{version}}',
+    notices: 'Άδειες χρήσης',
     sections: {
       map: 'Χάρτης',
       design: 'Γραμματοσειρά και εικονίδια',

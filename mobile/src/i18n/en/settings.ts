@@ -51,6 +51,7 @@ export const settings = {
     title: 'Credits',
     tagline: '{{island}} in your pocket',
     version: 'Version {{version}}',
+    notices: 'Licence notices',
     sections: { map: 'Map', design: 'Type and icons', software: 'Open-source software' },
   },
 } as const;
