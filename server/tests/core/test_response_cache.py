@@ -116,3 +116,7 @@ def test_response_larger_than_the_cache_is_served(route):
     client = TestClient(build_cache(route, max_bytes=10))
 
     assert client.get("/public").json() == "first"
+
+
+def test_public_read_is_kept_out_of_the_phones_http_cache(api):
+    assert TestClient(api).get("/articles").headers["Cache-Control"] == "no-store"

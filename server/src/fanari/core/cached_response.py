@@ -45,7 +45,8 @@ def build_cached_response(response: BufferedResponse, *, proxy_expiry: int) -> C
         (b"etag", b"W/" + entity_tag),
         (b"vary", b"Accept-Encoding"),
         (b"x-accel-expires", b"@%d" % proxy_expiry),
-        (b"cache-control", b"no-cache"),
+        # The app stores responses itself. A copy in the phone's HTTP cache could not be erased.
+        (b"cache-control", b"no-store"),
     ]
 
     def build_variant(body: bytes, encoding_headers: RawHeaders) -> BufferedResponse:
