@@ -3,7 +3,7 @@ from datetime import timedelta
 
 from sqlalchemy import text
 
-from fanari.content.articles.ranking import refresh_article_ranking
+from fanari.content.articles.ranking import assign_priorities, expire_priorities
 from fanari.content.locking import lock_record_type
 from fanari.content.record_type import RecordType
 from fanari.content.tasks import expire_article_priorities
@@ -15,12 +15,12 @@ from tests.support.processes import wait_until
 def insert_ranked_article(article, **editor_columns):
     insert_records(article, **editor_columns)
     with open_session() as session:
-        refresh_article_ranking(session, now=NOW, changed_ids=[article.id])
+        assign_priorities(session, [article.id], now=NOW)
 
 
-def expire_priorities(elapsed):
+def run_expiry(elapsed):
     with open_session() as session:
-        return refresh_article_ranking(session, now=NOW + elapsed)
+        return expire_priorities(session, now=NOW + elapsed)
 
 
 def get_ranking(client):
@@ -37,13 +37,13 @@ def test_breaking_article_has_priority_100(client):
 def test_breaking_priority_is_untouched_before_12_hours(database):
     insert_ranked_article(build_article(is_breaking=True))
 
-    assert expire_priorities(timedelta(hours=12, seconds=-1)) == []
+    assert run_expiry(timedelta(hours=12, seconds=-1)) == []
 
 
 def test_source_priority_returns_after_12_hours(client):
     insert_ranked_article(build_article(is_breaking=True, priority=7))
 
-    expire_priorities(timedelta(hours=12))
+    run_expiry(timedelta(hours=12))
 
     assert get_ranking(client) == (7, False)
 
@@ -69,7 +69,7 @@ def test_promotion_outlasts_the_breaking_priority(client):
         promoted_until=NOW + timedelta(hours=24),
     )
 
-    expire_priorities(timedelta(hours=12))
+    run_expiry(timedelta(hours=12))
 
     assert get_ranking(client) == (75, False)
 
@@ -79,7 +79,7 @@ def test_promotion_expires(client):
         build_article(), promotion_priority=75, promoted_until=NOW + timedelta(hours=24)
     )
 
-    expire_priorities(timedelta(hours=24))
+    run_expiry(timedelta(hours=24))
 
     assert get_ranking(client) == (0, False)
 
@@ -89,7 +89,7 @@ def test_ranking_accepts_more_ids_than_the_parameter_limit(database):
     changed_ids = [f"a{index}" for index in range(65_536)]
 
     with open_session() as session:
-        assert refresh_article_ranking(session, now=NOW, changed_ids=changed_ids) == ["a1"]
+        assert assign_priorities(session, changed_ids, now=NOW) == ["a1"]
 
 
 def count_lock_waiters():

@@ -1,5 +1,5 @@
 from abc import abstractmethod
-from typing import Annotated, Self
+from typing import Annotated, Self, cast
 
 from pydantic import StringConstraints
 
@@ -18,7 +18,8 @@ class Record(ApiModel):
     def from_row(cls, row: object, **overrides: object) -> Self:
         """Skips validation, so that a limit tightened after a row was stored fails no list."""
         values = {name: getattr(row, name) for name in cls.model_fields}
-        return cls.model_construct(**values | overrides)
+        values.update(overrides)
+        return cast(Self, cls.model_construct(**values))
 
     @abstractmethod
     def get_row_id(self) -> str:

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from fanari.content.articles.ranking import refresh_article_ranking
+from fanari.content.articles.ranking import expire_priorities
 from fanari.content.locking import lock_record_type
 from fanari.content.record_type import RecordType
 from fanari.core.change_events import publish_change_after_commit
@@ -14,7 +14,7 @@ def expire_article_priorities() -> None:
     with open_session() as session:
         # A poll updates the same rows in another order, which could deadlock.
         lock_record_type(session, RecordType.ARTICLES)
-        if refresh_article_ranking(session, now=get_current_time()):
+        if expire_priorities(session, now=get_current_time()):
             publish_change_after_commit(session, RecordType.ARTICLES)
 
 

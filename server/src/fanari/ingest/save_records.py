@@ -9,7 +9,7 @@ from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
 from fanari.alerts.triggers import create_alerts
-from fanari.content.articles.ranking import refresh_article_ranking
+from fanari.content.articles.ranking import assign_priorities
 from fanari.content.content_row import match_ids
 from fanari.content.content_types import CONTENT_TYPES
 from fanari.content.freshness import mark_data_updated
@@ -161,7 +161,7 @@ def finish_write(
     if not changed_ids:
         return
     if record_type is RecordType.ARTICLES:
-        refresh_article_ranking(session, now=now, changed_ids=changed_ids)
+        assign_priorities(session, changed_ids, now=now)
     create_alerts(session, record_type, changed_ids, now=now, announce_events=origin.should_alert)
     # With a source, only a successful poll counts: an edit must not mask a dead source.
     if isinstance(origin, EditorOrigin) and not has_source(session, record_type):

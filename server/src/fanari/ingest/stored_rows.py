@@ -8,15 +8,11 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     Row,
-    Text,
-    cast,
-    false,
-    func,
-    literal_column,
+    bindparam,
     select,
+    text,
     update,
 )
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from fanari.content.content_row import ContentRow, match_ids
@@ -46,18 +42,19 @@ def upsert_rows(
     session: Session, model: type[ContentRow], rows: Sequence[Mapping[str, object]]
 ) -> None:
     """Write the columns named in `rows`. The editors' columns are not among them."""
-    # One statement with one JSON parameter costs less CPU time than a statement for each row.
-    row_type = literal_column(f"NULL::{model.__tablename__}", Text)
-    new_rows = func.json_populate_recordset(row_type, cast(rows, JSON)).table_valued(*rows[0])
-    statement = insert(model).from_select(list(rows[0]), select(new_rows))
-    new_values = {
-        name: statement.excluded[name] for name in rows[0] if name not in INSERT_ONLY_COLUMNS
-    }
-    statement = statement.on_conflict_do_update(
-        index_elements=[model.id],
-        set_={**new_values, "is_missing": false(), "version": model.version + 1},
+    table_name = model.__tablename__
+    column_list = ", ".join(f'"{name}"' for name in rows[0])
+    assignments = ", ".join(
+        f'"{name}" = excluded."{name}"' for name in rows[0] if name not in INSERT_ONLY_COLUMNS
     )
-    session.connection().execute(statement)
+    # Written as text, because SQLAlchemy compiles its own ON CONFLICT construct at every call.
+    statement = text(f"""
+        INSERT INTO {table_name} ({column_list})
+        SELECT {column_list} FROM json_populate_recordset(NULL::{table_name}, :rows)
+        ON CONFLICT (id) DO UPDATE
+        SET {assignments}, is_missing = false, version = {table_name}.version + 1
+    """)
+    session.execute(statement.bindparams(bindparam("rows", rows, JSON)))
 
 
 def update_rows(

@@ -18,7 +18,7 @@ from fanari.ingest.formats.parsing import MEDIA_FIELDS
 def build_draft_model(schema: type[Record]) -> type[Record]:
     # A subclass keeps the schema's validators, and these overrides remove fields from it.
     removed_fields: dict[str, Any] = {
-        name: Annotated[Any, SkipJsonSchema(), Field(default=None, exclude=True)]
+        name: Annotated[SkipJsonSchema[Any], Field(default=None, exclude=True)]
         for name in schema.model_fields
         if name in ASSIGNED_FIELDS
     }

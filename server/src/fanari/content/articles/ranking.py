@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, func, update
+from sqlalchemy import ColumnElement, case, func, update
 from sqlalchemy.orm import Session
 
 from fanari.content.articles.models import ArticleRow
@@ -13,13 +13,18 @@ DEFAULT_PROMOTION_PRIORITY = 75
 DEFAULT_PROMOTION_DURATION = timedelta(hours=24)
 
 
-def refresh_article_ranking(
-    session: Session, *, now: datetime, changed_ids: Collection[str] = ()
+def assign_priorities(
+    session: Session, article_ids: Collection[str], *, now: datetime
 ) -> list[str]:
-    """Assign the priorities of `changed_ids`, and expire those that were assigned earlier.
+    return update_ranking(session, match_ids(ArticleRow.id, article_ids), now)
 
-    Returns the ids of the articles whose ranking changed.
-    """
+
+def expire_priorities(session: Session, *, now: datetime) -> list[str]:
+    return update_ranking(session, ArticleRow.assigned_priority.is_not(None), now)
+
+
+def update_ranking(session: Session, condition: ColumnElement[bool], now: datetime) -> list[str]:
+    """Rank the articles that match `condition`, and return the ids whose ranking changed."""
     breaking_since = func.greatest(
         ArticleRow.breaking_confirmed_at, case((ArticleRow.is_breaking, ArticleRow.published_at))
     )
@@ -31,7 +36,7 @@ def refresh_article_ranking(
     statement = (
         update(ArticleRow)
         .where(
-            match_ids(ArticleRow.id, changed_ids) | ArticleRow.assigned_priority.is_not(None),
+            condition,
             ArticleRow.assigned_priority.is_distinct_from(assigned_priority)
             | (ArticleRow.is_breaking_active != is_breaking_active),
         )
