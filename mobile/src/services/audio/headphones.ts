@@ -1,14 +1,12 @@
-import { requireNativeModule } from 'expo';
-import { Platform } from 'react-native';
+import { requireOptionalNativeModule } from 'expo';
 
 /** Implemented in mobile/modules/audio-output. */
 interface AudioOutputModule {
   addListener(eventName: 'becomingNoisy', listener: () => void): unknown;
 }
 
-/** Android only: on iOS, AVPlayer pauses by itself when headphones disconnect. */
+/** The module is absent in Expo Go, and on iOS, where AVPlayer pauses by itself. */
 export function addHeadphoneDisconnectListener(listener: () => void): void {
-  if (Platform.OS === 'android') {
-    requireNativeModule<AudioOutputModule>('AudioOutput').addListener('becomingNoisy', listener);
-  }
+  const audioOutput = requireOptionalNativeModule<AudioOutputModule>('AudioOutput');
+  audioOutput?.addListener('becomingNoisy', listener);
 }

@@ -1,6 +1,5 @@
 import { EventEmitter } from 'expo';
 import { createVideoPlayer } from 'expo-video';
-import { Platform } from 'react-native';
 
 import silenceAssetId from '../../../assets/silence.m4a';
 import { createFakeVideoPlayer } from '../../testing/fakeVideoPlayer';
@@ -11,7 +10,7 @@ const mockAudioOutput = new EventEmitter();
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  requireNativeModule: (name) => (name === 'AudioOutput' ? mockAudioOutput : undefined),
+  requireOptionalNativeModule: (name) => (name === 'AudioOutput' ? mockAudioOutput : null),
 }));
 
 const METADATA = {
@@ -180,14 +179,12 @@ describe('events', () => {
     expect(onEvent).not.toHaveBeenCalledWith({ type: 'pauseRequested' });
   });
 
-  test('disconnected headphones are a pause request on Android only', async () => {
+  test('disconnected headphones are a pause request', async () => {
     const { onEvent } = await startPlayback();
 
     mockAudioOutput.emit('becomingNoisy');
 
-    expect(onEvent.mock.calls).toEqual(
-      Platform.OS === 'android' ? [[{ type: 'pauseRequested' }]] : [],
-    );
+    expect(onEvent.mock.calls).toEqual([[{ type: 'pauseRequested' }]]);
   });
 
   test('a paused player sends no ticks', async () => {

@@ -10,10 +10,6 @@ import { bindPlayerToStore } from './playerEvents';
 import { setSleepTimer } from './sleepTimer';
 
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  requireNativeModule: () => ({ addListener: jest.fn() }),
-}));
 
 const STATION = buildRadioStation();
 

@@ -10,6 +10,7 @@ import {
   savePosition,
   startBuffering,
   startPlayer,
+  stopPlayback,
 } from './playbackActions';
 import { usePlaybackStore } from './playbackStore';
 import { findEpisodeProgress, updateEpisodeProgress } from './podcastStore';
