@@ -9,8 +9,10 @@ import { useFormatter } from './useFormatter';
 interface QuakeText {
   /** "4.6" */
   magnitude: string;
-  /** "12 km" */
+  /** "12 km" or "Unknown" */
   depth: string;
+  /** "12 km deep" or "depth unknown" */
+  depthPhrase: string;
   /** "32 km" */
   distance: string;
   /** "32 km from Argostoli" */
@@ -27,10 +29,13 @@ export function useQuakeText(quake: Quake): QuakeText {
   }
 
   const distance = formatKilometers(calculateMainTownDistanceKm(quake));
+  // Agencies measure depth from sea level, so a very shallow earthquake can have a negative one.
+  const depth =
+    typeof quake.depthKm === 'number' ? formatKilometers(Math.max(0, quake.depthKm)) : null;
   return {
     magnitude: formatNumber(quake.magnitude, 1),
-    // Agencies measure depth from sea level, so a very shallow earthquake can have a negative one.
-    depth: formatKilometers(Math.max(0, quake.depthKm)),
+    depth: depth ?? t('quakes.unknownDepth'),
+    depthPhrase: depth ? t('quakes.depth', { depth }) : t('quakes.unknownDepthPhrase'),
     distance,
     distanceFromTown: t('quakes.distanceFromTown', { distance, town }),
   };

@@ -14,9 +14,9 @@ const QUAKE = buildQuake({
   occurredAt: '2027-06-29T02:07:00Z',
 });
 
-function renderQuake(id: string) {
+function renderQuake(id: string, quake = QUAKE) {
   jest.useFakeTimers({ now: new Date('2027-06-29T10:00:00Z') });
-  const api = createFakeApi({ '/quakes/q46': QUAKE });
+  const api = createFakeApi({ '/quakes/q46': quake });
   return renderApp({ path: `/quakes/${id}`, api });
 }
 
@@ -26,6 +26,12 @@ test('the detail gives the time, epicentre, distance and depth', async () => {
   expect(await screen.findByText('Today, 05:07 · 38.02° N, 20.18° E')).toBeOnTheScreen();
   expect(screen.getByText('32 km')).toBeOnTheScreen();
   expect(screen.getByText('12 km')).toBeOnTheScreen();
+});
+
+test('an absent depth is shown as unknown', async () => {
+  await renderQuake('q46', { ...QUAKE, depthKm: null });
+
+  expect(await screen.findByText('Unknown')).toBeOnTheScreen();
 });
 
 test('sharing sends a summary and a link', async () => {

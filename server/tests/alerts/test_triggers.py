@@ -68,6 +68,13 @@ def test_quake_alerts_at_the_first_revision_above_the_threshold_only():
     assert [alert.title for alert in load_alerts()] == ["Magnitude 4.3 earthquake"]
 
 
+def test_quake_without_a_depth_alerts_without_one():
+    publish_records(build_quake(magnitude=5.1, depth_km=None))
+
+    [alert] = load_alerts()
+    assert alert.body == "South-west of Lixouri · 32 km from Argostoli"
+
+
 def test_every_quake_of_one_write_has_sound():
     publish_records(build_quake(id="q1", magnitude=5), build_quake(id="q2", magnitude=5))
 

@@ -27,7 +27,7 @@ export const QuakeRow = memo(function QuakeRow({
   const { t } = useTranslation('live');
   const navigation = useNavigation();
   const { formatAge } = useFormatter();
-  const { distanceFromTown, depth } = useQuakeText(quake);
+  const { distanceFromTown, depthPhrase } = useQuakeText(quake);
 
   const fillClass = getQuakeSeverity(quake.magnitude) === 'strong' ? 'bg-danger-fill' : 'bg-card';
   const edgeClasses = `${isFirst ? 'rounded-t-3xl border-t' : ''} ${isLast ? 'rounded-b-3xl' : ''}`;
@@ -49,7 +49,7 @@ export const QuakeRow = memo(function QuakeRow({
           </AppText>
         </View>
         <AppText variant="caption" color="secondary">
-          {distanceFromTown} · {t('quakes.depth', { depth })}
+          {distanceFromTown} · {depthPhrase}
         </AppText>
       </View>
     </Pressable>

@@ -52,6 +52,8 @@ export const live: Translation<typeof english> = {
     depth: 'βάθος\u00A0{{depth}}',
     distanceLabel: 'Από {{town}}',
     depthLabel: 'Βάθος',
+    unknownDepth: 'Άγνωστο',
+    unknownDepthPhrase: 'άγνωστο βάθος',
     degrees: {
       north: '{{value}}°\u00A0Β',
       south: '{{value}}°\u00A0Ν',
@@ -59,7 +61,7 @@ export const live: Translation<typeof english> = {
       west: '{{value}}°\u00A0Δ',
     },
     shareMessage:
-      'Σεισμός μεγέθους {{magnitude}}: {{place}}, {{distanceFromTown}}, σε βάθος {{depth}} {{date}}, {{time}} τοπική ώρα.',
+      'Σεισμός μεγέθους {{magnitude}}: {{place}}, {{distanceFromTown}}, {{depthPhrase}}, {{date}}, {{time}} τοπική ώρα.',
     noMatches: 'Κανένας σεισμός δεν ταιριάζει με αυτά τα φίλτρα',
     showAll: 'Όλοι οι σεισμοί 30 ημερών',
     noneRecent: 'Κανένας σεισμός τις τελευταίες 30 ημέρες',

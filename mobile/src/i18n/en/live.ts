@@ -49,6 +49,8 @@ export const live = {
     depth: '{{depth}}\u00A0deep',
     distanceLabel: 'From {{town}}',
     depthLabel: 'Depth',
+    unknownDepth: 'Unknown',
+    unknownDepthPhrase: 'depth unknown',
     degrees: {
       north: '{{value}}°\u00A0N',
       south: '{{value}}°\u00A0S',
@@ -56,7 +58,7 @@ export const live = {
       west: '{{value}}°\u00A0W',
     },
     shareMessage:
-      'Magnitude {{magnitude}} earthquake: {{place}}, {{distanceFromTown}}, {{depth}} deep. {{date}} at {{time}} island time.',
+      'Magnitude {{magnitude}} earthquake: {{place}}, {{distanceFromTown}}, {{depthPhrase}}. {{date}} at {{time}} island time.',
     noMatches: 'No earthquakes match these filters',
     showAll: 'Show all from the last 30 days',
     noneRecent: 'No earthquakes in the last 30 days',

@@ -8,6 +8,7 @@ from fanari.alerts.formatting import (
     format_count,
     format_date,
     format_date_time,
+    format_depth,
     format_magnitude,
     format_time,
     join_details,
@@ -61,7 +62,7 @@ def build_quake_alert(quake: Quake, templates: AlertTemplates, *, now: datetime)
         body=join_details(
             quake.place,
             templates.quake_distance.format(distance_km=distance_km, town=templates.main_town),
-            templates.quake_depth.format(depth_km=round_kilometres(quake.depth_km)),
+            format_depth(quake.depth_km, templates),
         ),
         path=f"/quakes/{quake.id}",
         expires_at=now + URGENT_ALERT_LIFETIME,

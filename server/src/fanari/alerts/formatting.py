@@ -23,6 +23,12 @@ def format_magnitude(magnitude: float, templates: AlertTemplates) -> str:
     return f"{magnitude:.1f}".replace(".", templates.decimal_separator)
 
 
+def format_depth(depth_km: float | None, templates: AlertTemplates) -> str:
+    if depth_km is None:
+        return ""
+    return templates.quake_depth.format(depth_km=round_kilometres(depth_km))
+
+
 def format_count(count: int, templates: AlertTemplates) -> str:
     return f"{count:,}".replace(",", templates.thousands_separator)
 

@@ -27,6 +27,12 @@ def test_time_without_a_zone_is_utc():
     assert quake.occurred_at == datetime(2027, 6, 29, 7, 0, 0, 120_000, tzinfo=UTC)
 
 
+def test_event_without_a_depth_is_kept():
+    [quake] = parse_lines("q1|2027-06-29T07:00:00|38.02|20.18||5.1|Lixouri|earthquake").records
+
+    assert (quake.magnitude, quake.depth_km) == (5.1, None)
+
+
 def test_magnitude_is_rounded_half_up():
     assert parse_lines(build_fdsn_line(magnitude="4.05")).records[0].magnitude == 4.1
 

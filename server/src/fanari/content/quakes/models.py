@@ -11,6 +11,6 @@ class QuakeRow(ContentRow):
     magnitude: Mapped[float]
     lat: Mapped[float]
     lon: Mapped[float]
-    depth_km: Mapped[float]
+    depth_km: Mapped[float | None]
     place: Mapped[str]
     occurred_at: Mapped[datetime] = mapped_column(index=True)

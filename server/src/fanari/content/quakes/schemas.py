@@ -16,6 +16,6 @@ class Quake(IdentifiedRecord):
     magnitude: Annotated[float, Field(ge=-3, le=10), AfterValidator(round_magnitude)]
     lat: Latitude
     lon: Longitude
-    depth_km: float = Field(ge=-10, le=1000)
+    depth_km: float | None = Field(default=None, ge=-10, le=1000, description="Null if unknown.")
     place: ShortText
     occurred_at: UtcDateTime

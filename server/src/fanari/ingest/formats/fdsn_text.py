@@ -65,7 +65,7 @@ def add_event(batch: RecordBatch, row: dict[str, str], label: str, context: Pars
         "magnitude": row["magnitude"],
         "lat": row["latitude"],
         "lon": row["longitude"],
-        "depth_km": row["depthkm"],
+        "depth_km": row["depthkm"] or None,
         "place": row.get("eventlocationname", ""),
         "occurred_at": occurred_at if occurred_at.tzinfo else occurred_at.replace(tzinfo=UTC),
     }

@@ -190,7 +190,7 @@ def upgrade() -> None:
         sa.Column("magnitude", sa.Float(), nullable=False),
         sa.Column("lat", sa.Float(), nullable=False),
         sa.Column("lon", sa.Float(), nullable=False),
-        sa.Column("depth_km", sa.Float(), nullable=False),
+        sa.Column("depth_km", sa.Float(), nullable=True),
         sa.Column("place", sa.Text(), nullable=False),
         sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
     )
