@@ -77,7 +77,7 @@ export function convertIssue(issue: core.$ZodRawIssue): Pick<FieldError, 'code' 
     case 'custom':
       return { code: issue.params?.code };
     case 'invalid_union':
-      // The only unions are a nullable number and a nullable string, which text cannot fail here.
+      // Only text in a nullable number fails every member of a union.
       return { code: 'number_format' };
     case 'invalid_format':
       return { code: getFormatErrorCode(issue as core.$ZodIssueInvalidStringFormat) };

@@ -53,7 +53,7 @@ export function RecordPage({ type }: { type: RecordType }): ReactNode {
       <QueryState query={query}>
         {(stored) => (
           <SplitLayout
-            isAsideFirst={stored.sourceId !== null}
+            isAsideFirst={type === 'articles' || stored.sourceId !== null}
             aside={<RecordStatusCard type={type} stored={stored} />}
           >
             {/* A read-only form follows its source. An editable one restarts only on a navigation. */}

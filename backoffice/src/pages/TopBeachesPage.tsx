@@ -50,7 +50,12 @@ export function TopBeachesPage(): ReactNode {
   return (
     <Page
       title={t('topBeaches.title')}
-      description={t('topBeaches.description')}
+      description={
+        <>
+          {t('topBeaches.description')}{' '}
+          <span className="max-lg:hidden">{t('topBeaches.keyboardHint')}</span>
+        </>
+      }
       actions={dateStepper}
     >
       <QueryState query={catalogueQuery}>

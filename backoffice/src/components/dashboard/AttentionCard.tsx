@@ -11,7 +11,7 @@ import { type AttentionItem, listAttentionItems } from './attentionItems';
 
 function AttentionRow({ icon, tone, title, message, path }: AttentionItem): ReactNode {
   return (
-    <li className="relative flex items-center gap-4 px-5 py-4 has-[a:hover]:bg-background">
+    <li className="relative flex items-center gap-3 sm:gap-4 px-5 py-4 has-[a:hover]:bg-background">
       <IconCircle icon={icon} tone={tone} />
       <div className="wrap-anywhere flex-1">
         <p className="font-medium">

@@ -19,7 +19,7 @@ const ICONS_BY_TOPIC: Partial<Record<Topic, LucideIcon>> = {
 function AlertRow({ alert }: { alert: AlertReport }): ReactNode {
   const { t } = useTranslation();
   return (
-    <li className="flex gap-4 px-5 py-4">
+    <li className="flex gap-3 sm:gap-4 px-5 py-4">
       <IconCircle
         icon={ICONS_BY_TOPIC[alert.topic] ?? CalendarDays}
         tone={alert.topic === 'breaking' ? 'danger' : 'primary'}

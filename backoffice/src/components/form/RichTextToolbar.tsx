@@ -86,9 +86,9 @@ export function RichTextToolbar({ editor }: { editor: Editor }): ReactNode {
         accept={IMAGE_MEDIA_TYPES}
         isPending={isUploading}
         onFile={uploadFile}
-        className="border-none text-secondary"
+        className="border-none text-secondary max-sm:px-3.5"
       >
-        {t('richText.image')}
+        <span className="max-sm:sr-only">{t('richText.image')}</span>
       </FileButton>
       {isEditingLink && <LinkDialog editor={editor} onClose={() => setIsEditingLink(false)} />}
     </div>

@@ -21,7 +21,7 @@ export function LongTextInput({ value, onChange, attributes }: InputProps): Reac
     <textarea
       {...attributes}
       rows={3}
-      className="input"
+      className="input min-h-20 [field-sizing:content]"
       value={value}
       onChange={(event) => onChange(event.target.value)}
     />

@@ -8,7 +8,7 @@ import { NavigationDrawer } from './NavigationDrawer';
 interface PageProps {
   title: string;
   parent?: { title: string; path: string };
-  description?: string;
+  description?: ReactNode;
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -18,20 +18,22 @@ export function Page({ title, parent, description, actions, children }: PageProp
     <>
       <title>{`${title} · Fanari`}</title>
       <header className="sticky top-0 z-20 border-b bg-white">
-        <div className="mx-auto flex h-16 max-w-7xl items-center gap-2 px-4 lg:h-[72px] lg:px-8">
+        <div className="mx-auto flex h-16 max-w-7xl items-center gap-1 px-4 sm:gap-2 lg:h-[72px] lg:px-8">
           <NavigationDrawer />
           {parent && (
             <>
               <Link
                 to={parent.path}
-                className="max-w-[35%] shrink-0 truncate py-3 text-secondary hover:text-primary sm:text-base"
+                className="-ml-1 max-w-[25%] shrink-0 truncate py-3 pl-1 text-secondary hover:text-primary sm:text-base"
               >
                 {parent.title}
               </Link>
               <ChevronRight className="size-4 shrink-0 text-secondary" />
             </>
           )}
-          <h1 className="truncate text-lg font-bold sm:text-xl">{title}</h1>
+          <h1 className="wrap-anywhere -ml-1 line-clamp-2 pl-1 text-base font-bold leading-tight sm:text-xl">
+            {title}
+          </h1>
           <AccountMenu />
         </div>
       </header>

@@ -20,7 +20,7 @@ export function buildFieldColumns(type: RecordType): Column<{ record: RecordValu
         className={
           definition.fields[name]?.startsWith('date')
             ? 'whitespace-nowrap'
-            : 'line-clamp-2 max-w-full break-words md:max-w-72'
+            : '-ml-1 pl-1 line-clamp-2 max-w-full break-words md:max-w-72'
         }
       >
         {formatField(definition, record, name)}
@@ -37,7 +37,7 @@ function RecordLink({ type, stored }: { type: RecordType; stored: StoredRecord }
       className="flex items-center gap-3 font-medium after:absolute after:inset-0 md:min-w-40"
     >
       <RecordThumbnail definition={definition} record={stored.record} />
-      <span className="wrap-anywhere line-clamp-2">
+      <span className="wrap-anywhere -ml-1 line-clamp-2 pl-1">
         {formatRecordName(definition, stored.record)}
       </span>
     </Link>

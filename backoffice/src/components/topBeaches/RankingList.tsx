@@ -47,7 +47,7 @@ export function RankingList({ beaches }: { beaches: Beach[] }): ReactNode {
       collisionDetection={closestCenter}
       accessibility={{
         announcements,
-        screenReaderInstructions: { draggable: t('topBeaches.description') },
+        screenReaderInstructions: { draggable: t('topBeaches.keyboardHint') },
       }}
       onDragEnd={({ active, over }) => over && move(findIndex(active.id), findIndex(over.id))}
     >

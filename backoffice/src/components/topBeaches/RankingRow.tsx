@@ -40,7 +40,7 @@ export function RankingRow({ id, index, beaches }: RankingRowProps): ReactNode {
       ref={setNodeRef}
       style={{ transform: CSS.Translate.toString(transform && { ...transform, x: 0 }), transition }}
       className={clsx(
-        'relative flex items-center gap-3 bg-white py-2.5 pl-4 pr-2',
+        'relative flex items-center gap-2 bg-white px-4 py-2.5 max-md:flex-wrap sm:gap-3',
         isDragging && 'z-10 shadow-xl',
       )}
     >
@@ -57,22 +57,22 @@ export function RankingRow({ id, index, beaches }: RankingRowProps): ReactNode {
         fallbackIcon={Umbrella}
         className="h-11 w-16 max-sm:hidden"
       />
-      <div className="grid flex-1 grid-cols-1 gap-2 md:grid-cols-[14rem_1fr]">
-        <Field
-          name={`entries.${index}.beachId`}
-          label={t('topBeaches.beachAt', { rank })}
-          isLabelHidden
-          input={ChoiceInput}
-          choices={beaches.map((beach) => ({ value: beach.id, label: beach.name }))}
-        />
-        <Field
-          name={`entries.${index}.reason`}
-          label={t('topBeaches.reasonAt', { rank })}
-          isLabelHidden
-          input={TextInput}
-          placeholder={t('topBeaches.reasonPlaceholder')}
-        />
-      </div>
+      <Field
+        name={`entries.${index}.beachId`}
+        label={t('topBeaches.beachAt', { rank })}
+        isLabelHidden
+        className="flex-1 md:max-w-56"
+        input={ChoiceInput}
+        choices={beaches.map((beach) => ({ value: beach.id, label: beach.name }))}
+      />
+      <Field
+        name={`entries.${index}.reason`}
+        label={t('topBeaches.reasonAt', { rank })}
+        isLabelHidden
+        className="max-md:order-last max-md:w-full md:flex-1"
+        input={TextInput}
+        placeholder={t('topBeaches.reasonPlaceholder')}
+      />
       <IconButton
         ref={setActivatorNodeRef}
         {...attributes}
@@ -81,7 +81,7 @@ export function RankingRow({ id, index, beaches }: RankingRowProps): ReactNode {
         disabled={isReadOnly}
         icon={GripVertical}
         label={t('topBeaches.move', { rank })}
-        className="-ml-2 cursor-grab touch-none text-secondary"
+        className="-mx-1.5 cursor-grab touch-none text-secondary"
       />
     </li>
   );

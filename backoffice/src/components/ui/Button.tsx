@@ -21,7 +21,7 @@ export type ButtonProps = ComponentProps<'button'> & Appearance & { isPending?: 
 
 function getButtonClasses(variant: ButtonVariant = 'secondary'): string {
   return clsx(
-    'inline-flex min-h-11 items-center justify-center gap-2 rounded-lg px-4 py-1.5 font-medium transition-transform active:scale-[0.98] disabled:pointer-events-none disabled:opacity-50',
+    'inline-flex min-h-11 items-center justify-center gap-2 rounded-lg px-4 py-1.5 text-center font-medium transition-transform active:scale-[0.98] disabled:pointer-events-none disabled:opacity-50',
     VARIANT_CLASSES[variant],
   );
 }

@@ -18,7 +18,7 @@ export function Card({ title, action, isFlush, children }: CardProps): ReactNode
           {action}
         </div>
       )}
-      <div className={clsx(!isFlush && 'flex flex-col gap-4 p-5')}>{children}</div>
+      <div className={clsx(!isFlush && 'flex flex-col gap-4 p-4 sm:p-5')}>{children}</div>
     </section>
   );
 }

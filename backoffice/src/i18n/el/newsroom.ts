@@ -3,7 +3,7 @@ import type * as english from '../en/newsroom';
 export const dashboard: typeof english.dashboard = {
   title: 'Επισκόπηση',
   heading: 'Σήμερα στο νησί',
-  sendBreaking: 'Αποστολή έκτακτης είδησης',
+  sendBreaking: 'Αποστολή έκτακτου',
   attention: 'Χρειάζονται προσοχή',
   allClear: 'Όλα καλά',
   allClearMessage:
@@ -63,8 +63,9 @@ export const breaking: typeof english.breaking = {
 
 export const topBeaches: typeof english.topBeaches = {
   title: 'Top 10 παραλιών',
-  description:
-    'Σύρετε μια γραμμή από τη λαβή της. Με πληκτρολόγιο, πατήστε Space στη λαβή, μετακινήστε με τα βέλη και πατήστε ξανά Space.',
+  description: 'Σύρετε μια γραμμή από τη λαβή της.',
+  keyboardHint:
+    'Με πληκτρολόγιο, πατήστε Space στη λαβή, μετακινήστε με τα βέλη και πατήστε ξανά Space.',
   today: 'Σήμερα, {{date}}',
   previousDay: 'Προηγούμενη ημέρα',
   nextDay: 'Επόμενη ημέρα',

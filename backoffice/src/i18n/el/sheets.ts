@@ -64,6 +64,8 @@ export const sheetProblems: typeof english.sheetProblems = {
   too_many_worksheets: 'Το βιβλίο εργασίας έχει πάνω από {{maxWorksheets}} φύλλα.',
   too_many_rows: 'Το αρχείο έχει πάνω από {{maxRows, number}} γραμμές. Χωρίστε το.',
   file_unreadable: 'Το αρχείο δεν διαβάζεται. Αποθηκεύστε το ως XLSX ή CSV, χωρίς κωδικό.',
+  ambiguous_encoding:
+    'Τα γράμματα του αρχείου δεν διαβάζονται με βεβαιότητα. Αποθηκεύστε το ως XLSX ή CSV UTF-8.',
   invalid_quotes: 'Κάποια εισαγωγικά δεν κλείνουν ή ακολουθούνται από κείμενο.',
   columns_missing: 'Λείπουν υποχρεωτικές στήλες: {{columns}}.',
   duplicate_column: 'Η στήλη εμφανίζεται δύο φορές.',

@@ -23,6 +23,7 @@ export const errors = {
     'This source is already added, or this content allows only one. Edit or remove the existing source.',
   poll_in_progress: 'This source is being polled right now.',
   content_too_large: 'This is too large to send.',
+  body_too_large: 'The story is too long or too heavily formatted. Shorten it.',
   invalid_request: 'Some of this could not be accepted. Check the marked fields.',
   outside_region: 'These coordinates are outside the island’s earthquake region.',
   unknown_beach: 'One of these beaches is no longer in the catalogue ({{beachId}}).',
@@ -65,5 +66,6 @@ export const fieldErrors = {
   url_too_long: 'This address is too long.',
   url_has_credentials: 'Everyone can see this address, so it may not hold a password.',
   departure_before_arrival: 'The departure is before the arrival.',
+  unsupported_record_type: 'This format cannot supply this content.',
   duplicate_beach: 'This beach is already in the list.',
 };

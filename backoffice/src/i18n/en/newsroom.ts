@@ -59,8 +59,9 @@ export const breaking = {
 
 export const topBeaches = {
   title: 'Top 10 beaches',
-  description:
-    'Drag a row by its handle. With a keyboard, press Space on the handle, move with the arrow keys and press Space again.',
+  description: 'Drag a row by its handle.',
+  keyboardHint:
+    'With a keyboard, press Space on the handle, move with the arrow keys and press Space again.',
   today: 'Today, {{date}}',
   previousDay: 'Previous day',
   nextDay: 'Next day',

@@ -62,6 +62,8 @@ export const sheetProblems = {
   too_many_worksheets: 'The workbook has more than {{maxWorksheets}} worksheets.',
   too_many_rows: 'The file has more than {{maxRows, number}} rows. Split it.',
   file_unreadable: 'The file cannot be read. Save it as XLSX or CSV, without a password.',
+  ambiguous_encoding:
+    'The letters in this file cannot be read reliably. Save it as XLSX or CSV UTF-8.',
   invalid_quotes: 'A quotation mark is not closed, or text follows it.',
   columns_missing: 'Required columns are missing: {{columns}}.',
   duplicate_column: 'This column appears twice.',
