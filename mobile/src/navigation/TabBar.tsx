@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MiniPlayer } from '../components/radio/MiniPlayer';
+import { TabList } from '../components/ui/TabList';
 import { setBottomBarHeight } from '../store/toastStore';
 import type { TabParamList } from './routes';
 import { TabButton } from './TabButton';
@@ -28,8 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       <MiniPlayer isHomeFocused={focusedRoute?.name === 'Home'} />
-      <View
-        role="tablist"
+      <TabList
         className="flex-row border-t border-border bg-card px-2"
         style={{ paddingBottom: insets.bottom }}
       >
@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => selectTab(route)}
           />
         ))}
-      </View>
+      </TabList>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { filterQuakes, WIDEST_QUAKE_FILTER } from '../../domain/quakes';
 import { useNow } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { BlockState } from '../query/BlockState';
+import { Banner } from '../ui/Banner';
 import { SectionHeader } from '../ui/SectionHeader';
 import { useContentPadding } from '../ui/useContentPadding';
 import { useRefreshControl } from '../ui/useRefreshControl';
@@ -18,11 +19,14 @@ import { QuakeRow } from './QuakeRow';
 
 interface QuakeListProps extends QuakeFilterProps {
   quakes: Quake[];
+  /** A stale list may lack the latest earthquakes, so it must not claim that there were none. */
+  isStale: boolean;
   onRefresh: () => Promise<void>;
 }
 
 export function QuakeList({
   quakes,
+  isStale,
   filter,
   onFilterChange,
   onRefresh,
@@ -32,12 +36,17 @@ export function QuakeList({
   const navigation = useNavigation();
   const now = useNow();
   const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(onRefresh);
   const [isMapTouched, setIsMapTouched] = useState(false);
+  // Android's refresh control takes over a downward drag even while scrolling is disabled.
+  const refreshControl = useRefreshControl(onRefresh, { isEnabled: !isMapTouched });
 
   const matches = useMemo(() => filterQuakes(quakes, filter, now), [quakes, filter, now]);
   const canWidenFilter =
     matches.length === 0 && filterQuakes(quakes, WIDEST_QUAKE_FILTER, now).length > 0;
+  const listTitle =
+    matches.length > 0
+      ? t('quakes.count', { count: matches.length, total: formatNumber(matches.length) })
+      : t('segments.earthquakes');
   const widenAction = {
     label: t('quakes.showAll'),
     onPress: () => onFilterChange(WIDEST_QUAKE_FILTER),
@@ -62,10 +71,7 @@ export function QuakeList({
             <QuakeMap quakes={matches} onTouchChange={setIsMapTouched} />
           </View>
           <SectionHeader
-            title={t('quakes.count', {
-              count: matches.length,
-              total: formatNumber(matches.length),
-            })}
+            title={listTitle}
             action={{
               label: t('safety.title'),
               onPress: () => navigation.navigate('EarthquakeSafety'),
@@ -74,7 +80,14 @@ export function QuakeList({
         </View>
       }
       ListEmptyComponent={
-        <View>
+        <View className="gap-3">
+          {isStale && (
+            <Banner
+              icon="alert-circle"
+              title={t('quakes.staleTitle')}
+              message={t('quakes.staleMessage')}
+            />
+          )}
           <BlockState
             icon="pulse-outline"
             title={t('quakes.noMatches')}

@@ -23,13 +23,16 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const { weight: defaultWeight, maxScale, ...metrics } = TEXT_VARIANTS[variant];
+  const { weight: defaultWeight, maxScale, lineHeight, ...metrics } = TEXT_VARIANTS[variant];
 
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
       style={[
         { ...metrics, color: colors[color], fontFamily: FONT_FAMILIES[weight ?? defaultWeight] },
+        // A fixed line height does not shrink, so iOS would reduce a text that is a rounding error
+        // too tall to its 4 pt minimum.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText } from './AppText';
+import { TabList } from './TabList';
 import type { SelectionProps } from './types';
 
 const SLIDE_TIMING = { duration: 200 };
@@ -33,7 +34,7 @@ export function SegmentedControl<Value>({
           <View className="flex-1 rounded-xl border border-border bg-card" />
         </Animated.View>
       </View>
-      <View role="tablist" aria-label={label} className="flex-row">
+      <TabList aria-label={label} className="flex-row">
         {options.map((option, index) => (
           <Pressable
             key={String(option.value)}
@@ -53,7 +54,7 @@ export function SegmentedControl<Value>({
             </AppText>
           </Pressable>
         ))}
-      </View>
+      </TabList>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useTheme } from '../../theme/useTheme';
 /** Pull-to-refresh whose spinner follows the user's pull only, never a background refetch. */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
+  { isEnabled = true } = {},
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -16,6 +17,7 @@ export function useRefreshControl(
 
   return (
     <RefreshControl
+      enabled={isEnabled}
       refreshing={isRefreshing}
       tintColor={colors.secondary}
       colors={[colors.primaryText]}
