@@ -5,7 +5,6 @@ import { TextInput, View } from 'react-native';
 
 import { FONT_FAMILIES } from '../../theme/fonts';
 import { TEXT_VARIANTS } from '../../theme/typography';
-import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -21,7 +20,6 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ className, ...inputProps }: SearchFieldProps): ReactElement {
-  const { colors } = useTheme();
   const { t } = useTranslation();
 
   return (
@@ -36,8 +34,7 @@ export function SearchField({ className, ...inputProps }: SearchFieldProps): Rea
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        placeholderTextColor={colors.secondary}
-        className="min-h-12 min-w-0 flex-1 text-foreground"
+        className="min-h-12 min-w-0 flex-1 text-foreground placeholder:text-secondary"
         style={{
           fontFamily: FONT_FAMILIES.regular,
           fontSize: TEXT_VARIANTS.body.fontSize,
