@@ -8,6 +8,7 @@ import { QueryState } from '../components/query/QueryState';
 import { AppText } from '../components/ui/AppText';
 import { DayGroupedList } from '../components/ui/DayGroupedList';
 import { IconButton } from '../components/ui/IconButton';
+import { IslandTimeNote } from '../components/ui/IslandTimeNote';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/StackHeader';
 import { useAlerts } from '../hooks/useAlerts';
@@ -43,7 +44,12 @@ export function RecentAlertsScreen({ navigation }: StackScreenProps<'RecentAlert
             getTime={(alert) => alert.createdAt}
             renderItem={(alert) => <AlertCard alert={alert} />}
             onRefresh={alerts.refresh}
-            ListHeaderComponent={<AlertInvitation onChoose={openSettings} />}
+            ListHeaderComponent={
+              <>
+                <AlertInvitation onChoose={openSettings} />
+                <IslandTimeNote className="mb-2" />
+              </>
+            }
             ListFooterComponent={
               <AppText variant="caption" color="secondary" className="mt-4 px-4 text-center">
                 {t('period')}

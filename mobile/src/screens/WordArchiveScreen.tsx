@@ -1,5 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
 
 import { QueryState } from '../components/query/QueryState';
 import { WordList } from '../components/today/WordList';
@@ -37,21 +38,23 @@ export function WordArchiveScreen({ route }: StackScreenProps<'WordArchive'>): R
         className="mx-5 mb-3"
         onChangeText={setQuery}
       />
-      <QueryState
-        resource={resource}
-        errorTitle={t('archive.loadFailed')}
-        // A page that is not loaded yet may still hold a match.
-        empty={resource.hasMore ? undefined : emptyState}
-        skeleton={
-          <SkeletonGroup className="gap-3 px-5">
-            {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-              <Skeleton key={rowIndex} className="h-24 rounded-2xl" />
-            ))}
-          </SkeletonGroup>
-        }
-      >
-        {() => <WordList key={deferredQuery} resource={resource} />}
-      </QueryState>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <QueryState
+          resource={resource}
+          errorTitle={t('archive.loadFailed')}
+          // A page that is not loaded yet may still hold a match.
+          empty={resource.hasMore ? undefined : emptyState}
+          skeleton={
+            <SkeletonGroup className="gap-3 px-5">
+              {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+                <Skeleton key={rowIndex} className="h-24 rounded-2xl" />
+              ))}
+            </SkeletonGroup>
+          }
+        >
+          {() => <WordList key={deferredQuery} resource={resource} />}
+        </QueryState>
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { setTextScale, TEXT_SCALES, useReaderStore } from '../../store/readerStore';
 import { AppText } from '../ui/AppText';
@@ -24,9 +25,11 @@ export function TextSizeControl(): ReactElement {
         disabled={!smallerScale}
         onPress={() => setTextScale(smallerScale ?? textScale)}
       />
-      <AppText aria-live="polite" variant="smallTitle" isTabular className="min-w-14 text-center">
-        {Math.round(textScale * 100)}%
-      </AppText>
+      <View aria-live="polite">
+        <AppText variant="smallTitle" isTabular className="min-w-14 text-center">
+          {Math.round(textScale * 100)}%
+        </AppText>
+      </View>
       <IconButton
         icon="add"
         aria-label={t('article.largerText')}

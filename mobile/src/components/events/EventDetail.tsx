@@ -6,6 +6,7 @@ import { formatEventStart } from '../../i18n/formatEventStart';
 import { useLanguage } from '../../i18n/useLanguage';
 import { ReminderToggle } from '../reminders/ReminderToggle';
 import { AppText } from '../ui/AppText';
+import { IslandTimeNote } from '../ui/IslandTimeNote';
 import { RowGroup } from '../ui/RowGroup';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { CategoryBadge } from './CategoryBadge';
@@ -39,6 +40,7 @@ export function EventDetail({ event, onRefresh }: EventDetailProps): ReactElemen
         {event.priceText ? <EventFact icon="pricetag-outline" text={event.priceText} /> : null}
       </RowGroup>
       <ReminderToggle event={event} />
+      <IslandTimeNote />
       {event.description ? <AppText selectable>{event.description}</AppText> : null}
     </ScreenScrollView>
   );

@@ -8,6 +8,7 @@ import { useAlertPreferencesStore } from '../../store/alertPreferencesStore';
 import { ChipRow } from '../ui/ChipRow';
 import { DayGroupedList } from '../ui/DayGroupedList';
 import { EmptyState } from '../ui/EmptyState';
+import { IslandTimeNote } from '../ui/IslandTimeNote';
 import { CategoryChooser } from './CategoryChooser';
 import { EventCard } from './EventCard';
 import { MyCategoriesToggle } from './MyCategoriesToggle';
@@ -64,6 +65,7 @@ export function FilteredEventList({ events, onRefresh }: FilteredEventListProps)
         getTime={(event) => event.startsAt}
         renderItem={(event) => <EventCard event={event} />}
         onRefresh={onRefresh}
+        ListHeaderComponent={<IslandTimeNote className="mb-2" />}
       />
     );
   }

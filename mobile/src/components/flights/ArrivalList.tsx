@@ -6,7 +6,7 @@ import { isEarlierFlight } from '../../domain/flights';
 import { getIslandDate } from '../../domain/islandTime';
 import { useNow } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
-import { AppText } from '../ui/AppText';
+import { IslandTimeNote } from '../ui/IslandTimeNote';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { FlightRow } from './FlightRow';
@@ -42,14 +42,12 @@ export function ArrivalList({ flights, fetchedAt }: ArrivalListProps): ReactElem
   return (
     <>
       <SectionHeader title={title} action={isCollapsible ? toggleAction : undefined} />
+      <IslandTimeNote className="-mt-2" />
       <RowGroup>
         {visibleFlights.map((flight) => (
           <FlightRow key={flight.id} flight={flight} listDate={listDate} />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="secondary" className="text-center">
-        {t('flights.islandTime')}
-      </AppText>
     </>
   );
 }

@@ -10,7 +10,9 @@ import { useQuakeText } from '../../hooks/useQuakeText';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { IslandTimeNote } from '../ui/IslandTimeNote';
 import { Label } from '../ui/Label';
+import { TileRow } from '../ui/TileRow';
 import { MagnitudeBadge } from './MagnitudeBadge';
 
 function MeasurementCard({ label, value }: { label: string; value: string }): ReactElement {
@@ -49,10 +51,11 @@ export function QuakeFacts({ quake }: { quake: Quake }): ReactElement {
           </AppText>
         </View>
       </View>
-      <View className="flex-row gap-3">
+      <IslandTimeNote className="-mt-1" />
+      <TileRow>
         <MeasurementCard label={t('quakes.distanceLabel', { town })} value={distance} />
         <MeasurementCard label={t('quakes.depthLabel')} value={depth} />
-      </View>
+      </TileRow>
     </>
   );
 }

@@ -55,6 +55,15 @@ test('filters without a match say so', async () => {
   expect(screen.getByText('No earthquakes match these filters')).toBeOnTheScreen();
 });
 
+test('a stale list without a match warns that earthquakes may be missing', async () => {
+  const api = createFakeApi();
+  api.respond('/quakes', [], { dataUpdatedAt: '2027-06-29T08:00:00Z' });
+
+  await renderQuakes(api);
+
+  expect(screen.getByText('This list is out of date')).toBeOnTheScreen();
+});
+
 test('filters without a match can be widened in one tap', async () => {
   await renderQuakes();
   pressTab('4+');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsStale } from '../../hooks/useIsStale';
 import { useQuakes } from '../../hooks/useQuakes';
 import { RowsSkeleton } from '../live/RowsSkeleton';
 import { QueryState } from '../query/QueryState';
@@ -12,6 +13,7 @@ import { SafetyLink } from './SafetyLink';
 export function QuakesPanel(filterProps: QuakeFilterProps): ReactElement {
   const { t } = useTranslation('live');
   const resource = useQuakes();
+  const isStale = useIsStale(resource);
   const hasNoList = resource.status === 'failed' || resource.status === 'unavailable';
 
   return (
@@ -27,7 +29,14 @@ export function QuakesPanel(filterProps: QuakeFilterProps): ReactElement {
           </RowsSkeleton>
         }
       >
-        {(quakes) => <QuakeList quakes={quakes} onRefresh={resource.refresh} {...filterProps} />}
+        {(quakes) => (
+          <QuakeList
+            quakes={quakes}
+            isStale={isStale}
+            onRefresh={resource.refresh}
+            {...filterProps}
+          />
+        )}
       </QueryState>
       {hasNoList && <SafetyLink className="mx-5 mb-3" />}
     </>

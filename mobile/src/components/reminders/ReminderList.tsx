@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Reminder } from '../../domain/reminders';
 import { PermissionBanner } from '../alerts/PermissionBanner';
 import { AppText } from '../ui/AppText';
+import { IslandTimeNote } from '../ui/IslandTimeNote';
 import { ListGap } from '../ui/ListGap';
 import { useContentPadding } from '../ui/useContentPadding';
 import { ReminderCard } from './ReminderCard';
@@ -20,7 +21,10 @@ export function ReminderList({ reminders }: { reminders: Reminder[] }): ReactEle
       renderItem={({ item }) => <ReminderCard reminder={item} />}
       ItemSeparatorComponent={ListGap}
       ListHeaderComponent={
-        <PermissionBanner message={t('reminder.permissionDenied')} className="mb-3" />
+        <>
+          <PermissionBanner message={t('reminder.permissionDenied')} className="mb-3" />
+          <IslandTimeNote className="mb-3" />
+        </>
       }
       ListFooterComponent={
         <AppText variant="caption" color="secondary" className="mt-4 text-center">

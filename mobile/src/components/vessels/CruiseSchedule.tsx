@@ -7,6 +7,7 @@ import type { IslandDate } from '../../domain/islandTime';
 import { useNow } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { BlockState } from '../query/BlockState';
+import { IslandTimeNote } from '../ui/IslandTimeNote';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SectionLabel } from '../ui/SectionLabel';
 import { CruiseCallCard } from './CruiseCallCard';
@@ -47,6 +48,7 @@ export function CruiseSchedule({ calls, selectedDate }: CruiseScheduleProps): Re
 
   return (
     <>
+      <IslandTimeNote className="-mb-1" />
       {[selectedDay, ...laterDays].map(renderDay)}
       {earlierDays.length > 0 && <SectionHeader title={t('cruise.earlierDays')} />}
       {earlierDays.map(renderDay)}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,9 +9,10 @@ import { addDays, getWeekStart, listWeekDates, type IslandDate } from '../../dom
 import { useIslandDate } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { CARD_CLASSES } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { TextButton } from '../ui/TextButton';
+import { useIsNarrow } from '../ui/useIsNarrow';
 import { CruiseDayButton } from './CruiseDayButton';
 
 export interface CruiseDateProps {
@@ -31,6 +33,7 @@ export function CruiseWeekCard({
   const { t } = useTranslation('live');
   const { formatDate, formatNumber } = useFormatter();
   const today = useIslandDate();
+  const isNarrow = useIsNarrow();
   const weekStart = getWeekStart(selectedDate);
   const currentWeekStart = getWeekStart(today);
 
@@ -46,8 +49,14 @@ export function CruiseWeekCard({
   }
 
   return (
-    <Card className="gap-1 p-2">
-      <View className="flex-row items-center gap-1 pb-1">
+    // Seven 44 px days fit a 320 px screen only if the card also covers the gutter.
+    <View
+      className={clsx(
+        'gap-1 px-1 py-2',
+        isNarrow ? '-mx-5 border-y border-border bg-card' : CARD_CLASSES.main,
+      )}
+    >
+      <View className={clsx('flex-row items-center gap-1 pb-1', isNarrow ? 'px-4' : 'px-1')}>
         <IconButton
           icon="chevron-back"
           aria-label={t('cruise.previousWeek')}
@@ -82,6 +91,6 @@ export function CruiseWeekCard({
       {weekStart !== currentWeekStart && (
         <TextButton label={t('cruise.backToThisWeek')} onPress={() => onDateChange(today)} />
       )}
-    </Card>
+    </View>
   );
 }

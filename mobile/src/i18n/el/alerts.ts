@@ -17,7 +17,7 @@ export const alerts: Translation<typeof english> = {
     action: 'Άνοιγμα ρυθμίσεων',
   },
   channels: {
-    breaking: 'Έκτακτες ειδήσεις',
+    breaking: 'Έκτακτα νέα',
     quakes: 'Σεισμοί',
     cruise: 'Αφίξεις κρουαζιερόπλοιων',
     topbeach: 'Κορυφαία παραλία',

@@ -13,7 +13,7 @@ export const live: Translation<typeof english> = {
     hoursUnit: 'ώρ.',
     flightFrom: '{{flightNo}} από {{origin}}',
     onTime: 'Στην ώρα της',
-    late: '{{duration}} αργότερα',
+    late: 'Καθυστέρηση {{duration}}',
     early: '{{duration}} νωρίτερα',
     noMoreArrivals: 'Δεν υπάρχουν άλλες αφίξεις σήμερα',
     todayNotLoaded: 'Οι σημερινές αφίξεις δεν έχουν φορτωθεί',
@@ -24,7 +24,6 @@ export const live: Translation<typeof english> = {
     hideEarlier: 'Απόκρυψη',
     privateJet: 'Ιδιωτικό τζετ',
     scheduledFor: 'Προγραμματισμένη για τις {{time}}',
-    islandTime: 'Όλες οι ώρες είναι σε τοπική ώρα του νησιού.',
     emptyMessage: 'Οι πτήσεις εμφανίζονται εδώ μόλις ανακοινωθούν.',
     loadFailed: 'Οι πτήσεις δεν φορτώθηκαν',
     status: {
@@ -63,12 +62,15 @@ export const live: Translation<typeof english> = {
     shareMessage:
       'Σεισμός μεγέθους {{magnitude}}: {{place}}, {{distanceFromTown}}, {{depthPhrase}}, {{date}}, {{time}} τοπική ώρα.',
     noMatches: 'Κανένας σεισμός δεν ταιριάζει με αυτά τα φίλτρα',
+    staleTitle: 'Η λίστα δεν είναι ενημερωμένη',
+    staleMessage: 'Μπορεί να έγιναν σεισμοί μετά την τελευταία ενημέρωση.',
     showAll: 'Όλοι οι σεισμοί 30 ημερών',
     noneRecent: 'Κανένας σεισμός τις τελευταίες 30 ημέρες',
     loadFailed: 'Οι σεισμοί δεν φορτώθηκαν',
     detailLoadFailed: 'Ο σεισμός δεν φορτώθηκε',
     withdrawnTitle: 'Ο σεισμός δεν υπάρχει πια στη λίστα',
-    withdrawnMessage: 'Οι σεισμολόγοι αποσύρουν κάποτε μια αυτόματη καταγραφή αφού την ελέγξουν.',
+    withdrawnMessage:
+      'Οι σεισμολόγοι αποσύρουν μερικές φορές μια αυτόματη καταγραφή αφού την ελέγξουν.',
   },
   safety: {
     title: 'Τι να κάνετε',
@@ -129,9 +131,9 @@ export const live: Translation<typeof english> = {
   },
   yachts: {
     length: '{{value}}\u00A0μ.',
-    seen: 'Εθεάθη {{time}}',
+    seen: 'Εντοπίστηκε {{time}}',
     emptyTitle: 'Καμία θαλαμηγός αυτή τη στιγμή',
-    emptyMessage: 'Εδώ εμφανίζονται όσες εθεάθησαν γύρω από το νησί το τελευταίο 24ωρο.',
+    emptyMessage: 'Εδώ εμφανίζονται όσες εντοπίστηκαν γύρω από το νησί το τελευταίο 24ωρο.',
     loadFailed: 'Οι θαλαμηγοί δεν φορτώθηκαν',
   },
   cruise: {
@@ -149,8 +151,8 @@ export const live: Translation<typeof english> = {
     departed: 'Αναχώρησε',
     earlierDays: 'Νωρίτερα μέσα στην εβδομάδα',
     noCallsOnDay: 'Κανένα πλοίο στο λιμάνι αυτή την ημέρα',
-    emptyTitle: 'Καμία κρουαζιέρα αυτή την εβδομάδα',
+    emptyTitle: 'Καμία άφιξη αυτή την εβδομάδα',
     emptyMessage: 'Δείτε άλλη εβδομάδα με τα βέλη.',
-    loadFailed: 'Οι κρουαζιέρες δεν φορτώθηκαν',
+    loadFailed: 'Οι αφίξεις πλοίων δεν φορτώθηκαν',
   },
 };

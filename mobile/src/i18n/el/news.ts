@@ -7,7 +7,7 @@ export const news: Translation<typeof english> = {
   breaking: 'Έκτακτο',
   loadFailed: 'Οι ειδήσεις δεν φορτώθηκαν',
   empty: {
-    title: 'Δεν υπάρχουν άρθρα ακόμη',
+    title: 'Δεν υπάρχουν ακόμη ειδήσεις',
     message: 'Τα νέα άρθρα εμφανίζονται εδώ μόλις δημοσιευτούν.',
   },
   article: {

@@ -8,7 +8,7 @@ export const search: Translation<typeof english> = {
   coverage:
     'Η αναζήτηση καλύπτει ό,τι έχει ληφθεί ή αποθηκευτεί σε αυτό το κινητό: {{stories}}, {{events}} και {{words}}.',
   privacy: 'Λειτουργεί χωρίς σύνδεση και ό,τι γράφετε δεν στέλνεται πουθενά.',
-  noResults: 'Δεν βρέθηκε κάτι',
+  noResults: 'Κανένα αποτέλεσμα',
   storyCount_one: '{{count}} άρθρο',
   storyCount_other: '{{count}} άρθρα',
   eventCount_one: '{{count}} εκδήλωση',

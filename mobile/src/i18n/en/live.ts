@@ -21,8 +21,7 @@ export const live = {
     hideEarlier: 'Hide earlier',
     privateJet: 'Private jet',
     scheduledFor: 'Scheduled for {{time}}',
-    islandTime: 'All times are island time.',
-    emptyMessage: 'Flights appear here as soon as they are announced.',
+    emptyMessage: 'Flights appear here as soon as they’re announced.',
     loadFailed: 'Flights didn’t load',
     status: {
       scheduled: 'Scheduled',
@@ -60,6 +59,8 @@ export const live = {
     shareMessage:
       'Magnitude {{magnitude}} earthquake: {{place}}, {{distanceFromTown}}, {{depthPhrase}}. {{date}} at {{time}} island time.',
     noMatches: 'No earthquakes match these filters',
+    staleTitle: 'This list is out of date',
+    staleMessage: 'There may have been earthquakes since it was last updated.',
     showAll: 'Show all from the last 30 days',
     noneRecent: 'No earthquakes in the last 30 days',
     loadFailed: 'Earthquakes didn’t load',

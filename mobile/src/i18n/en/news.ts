@@ -5,7 +5,7 @@ export const news = {
   loadFailed: 'The news didn’t load',
   empty: {
     title: 'No stories yet',
-    message: 'New stories appear here as soon as they are published.',
+    message: 'New stories appear here as soon as they’re published.',
   },
   article: {
     loadFailed: 'This story didn’t load',

@@ -9,4 +9,6 @@ export const time = {
   hours_one: '{{count}} h',
   hours_other: '{{count}} h',
   ago: '{{duration}} ago',
+  islandTimeNote: 'Times are island time, now {{time}}',
+  onIsland: '{{time}} on the island',
 } as const;
