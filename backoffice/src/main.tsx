@@ -10,12 +10,10 @@ import { Toaster } from 'react-hot-toast';
 import { RouterProvider } from 'react-router/dom';
 
 import { queryClient } from './api/queryClient';
-import { ICON_URL } from './config';
 import { router } from './router';
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>
-    <link rel="icon" href={ICON_URL} />
     <QueryClientProvider client={queryClient}>
       <RouterProvider router={router} />
       <Toaster

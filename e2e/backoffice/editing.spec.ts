@@ -27,6 +27,27 @@ test('saving an untouched form changes no field of any record type', async ({ pa
   }
 });
 
+test('editing a story keeps its figure, table and quotation', async ({ page, sources }) => {
+  await sources.removeSource('articles');
+  await startSession(page.request, 'editor');
+  await page.goto('records/articles/edit/turtle-nests');
+  await getField(page, 'Story').pressSequentially('Update: ');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  const { record } = await getJson(page.request, '/admin/records/articles/turtle-nests');
+  for (const expectedText of [
+    'Update: ',
+    '<figure><img',
+    '<figcaption>',
+    '<table',
+    '<blockquote>',
+  ]) {
+    expect(record.bodyHtml).toContain(expectedText);
+  }
+});
+
 test.describe('with an unsaved edit', () => {
   test.beforeEach(async ({ page, sources }) => {
     await sources.removeSource('events');

@@ -25,7 +25,7 @@ export function BreakingButton({ article }: { article: StoredRecord }): ReactNod
         </Button>
       ) : (
         <Button icon={Zap} disabled={article.isHidden} onClick={() => setIsPreviewing(true)}>
-          {t('breaking.mark')}
+          {t(article.isBreakingActive ? 'breaking.review' : 'breaking.mark')}
         </Button>
       )}
       {isPreviewing && (

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Send, Users } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -28,7 +28,6 @@ function DeliveryNotice({ recipientCount, sentAt }: BreakingAlertPreview): React
   );
 }
 
-/** Stays open after sending, so that the second half of a double click hits a disabled button. */
 export function BreakingDialog({
   articleId,
   onClose,
@@ -48,6 +47,13 @@ export function BreakingDialog({
   });
   const confirmLabel = t(query.data?.sentAt ? 'breaking.markWithoutAlert' : 'breaking.send');
 
+  /** The second half of the double click that opened the dialog must not send the alert. */
+  function confirmAlert({ detail: clickCount }: MouseEvent): void {
+    if (clickCount <= 1) {
+      confirmation.mutate();
+    }
+  }
+
   return (
     <Dialog title={t('breaking.dialogTitle')} onClose={onClose}>
       <QueryState query={query} isCompact>
@@ -65,7 +71,7 @@ export function BreakingDialog({
           icon={Send}
           disabled={!query.data || confirmation.isSuccess}
           isPending={confirmation.isPending}
-          onClick={() => confirmation.mutate()}
+          onClick={confirmAlert}
         >
           {confirmation.isSuccess ? t('breaking.marked') : confirmLabel}
         </Button>

@@ -8,7 +8,7 @@ import { Badge } from '../ui/Badge';
 export function RecordBadges({ stored }: { stored: StoredRecord }): ReactNode {
   const { t } = useTranslation();
   return (
-    <div className="flex flex-wrap gap-1 xl:w-max xl:max-w-60">
+    <div className="flex flex-wrap gap-1">
       {stored.isHidden ? (
         <Badge tone="neutral">{t('records.hidden')}</Badge>
       ) : (

@@ -49,7 +49,14 @@ export function buildStoredRecordColumns(type: RecordType): Column<StoredRecord>
   return [
     { ...nameColumn, renderCell: (stored) => <RecordLink type={type} stored={stored} /> },
     ...otherColumns,
-    { labelKey: 'records.inApp', renderCell: (stored) => <RecordBadges stored={stored} /> },
+    {
+      labelKey: 'records.inApp',
+      renderCell: (stored) => (
+        <div className="min-[1400px]:w-max min-[1400px]:max-w-60">
+          <RecordBadges stored={stored} />
+        </div>
+      ),
+    },
     { labelKey: 'records.lastChange', renderCell: (stored) => <LastChange {...stored} /> },
   ];
 }

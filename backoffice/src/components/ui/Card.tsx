@@ -13,7 +13,7 @@ export function Card({ title, action, isFlush, children }: CardProps): ReactNode
   return (
     <section className="min-w-0 overflow-clip rounded-xl border bg-white">
       {title && (
-        <div className="flex min-h-14 flex-wrap items-center justify-between gap-x-4 border-b px-5 py-2">
+        <div className="flex min-h-14 flex-wrap items-center justify-between gap-x-4 border-b px-4 py-2 sm:px-5">
           <h2 className="py-1 text-base font-semibold">{title}</h2>
           {action}
         </div>

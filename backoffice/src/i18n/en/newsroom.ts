@@ -45,6 +45,7 @@ export const breaking = {
   description:
     'Choose an article and check its alert before you send it. It then leads the news for 12 hours.',
   mark: 'Mark as breaking',
+  review: 'Review the alert',
   marked: 'Marked as breaking',
   markWithoutAlert: 'Mark as breaking, without an alert',
   end: 'End breaking',
