@@ -41,7 +41,7 @@ test('sharing sends a summary and a link', async () => {
 
   expect(services.shareSheet.share).toHaveBeenCalledWith({
     message:
-      'Magnitude 4.6 earthquake: South-west of Lixouri, 32\u00A0km from Argostoli, 12\u00A0km deep. 29 Jun 2027 at 05:07 island time.',
+      'Magnitude 4.6 earthquake: South-west of Lixouri, 32\u00A0km from Argostoli, 12\u00A0km\u00A0deep. 29 Jun 2027 at 05:07 island time.',
     url: 'fanari://quakes/q46',
   });
 });
