@@ -39,7 +39,7 @@ test('a list published the evening before shows the date of that update', async 
 test('the list of an earlier day is shown with its date', async () => {
   await renderBeaches('/beaches', [buildBeachRank({ date: '2027-06-27' })]);
 
-  expect(await screen.findByText(/This is the list of 27 Jun/)).toBeOnTheScreen();
+  expect(await screen.findByText(/This list is from 27 Jun/)).toBeOnTheScreen();
   expect(screen.getByText('No. 1 on 27 Jun')).toBeOnTheScreen();
 });
 

@@ -20,7 +20,7 @@ export function BeachesScreen(): ReactElement {
       <StackHeader title={t('title')} />
       <QueryState
         resource={resource}
-        skeleton={<BeachesSkeleton rowCount={4} />}
+        skeleton={<BeachesSkeleton />}
         errorTitle={t('loadFailed')}
         empty={{ icon: 'umbrella-outline', title: t('empty.title'), message: t('empty.message') }}
       >

@@ -27,6 +27,19 @@ test('an unknown weather icon has a neutral description', async () => {
   expect(await screen.findByText('Weather')).toBeOnTheScreen();
 });
 
+test.each([
+  ['05:59', 'Clear'],
+  ['06:00', 'Sunny'],
+  ['20:59', 'Sunny'],
+  ['21:00', 'Clear'],
+])('a clear sky at %s island time reads %s', async (time, expectedText) => {
+  jest.setSystemTime(new Date(`2027-06-29T${time}:00+03:00`));
+
+  await renderToday({ '/weather': buildWeather({ icon: 'clear' }) });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('weather from an earlier day shows its date', async () => {
   await renderToday({ '/weather': buildWeather({ date: '2027-06-28' }) });
 

@@ -4,16 +4,13 @@ import { KeyboardAvoidingView } from 'react-native';
 
 import { QueryState } from '../components/query/QueryState';
 import { WordList } from '../components/today/WordList';
+import { WordListSkeleton } from '../components/today/WordListSkeleton';
 import type { EmptyStateProps } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
-import { Skeleton } from '../components/ui/Skeleton';
-import { SkeletonGroup } from '../components/ui/SkeletonGroup';
 import { StackHeader } from '../components/ui/StackHeader';
 import { useWordSearch } from '../hooks/useWordSearch';
 import type { StackScreenProps } from '../navigation/routes';
-
-const SKELETON_ROW_COUNT = 5;
 
 export function WordArchiveScreen({ route }: StackScreenProps<'WordArchive'>): ReactElement {
   const { t } = useTranslation('today');
@@ -44,13 +41,7 @@ export function WordArchiveScreen({ route }: StackScreenProps<'WordArchive'>): R
           errorTitle={t('archive.loadFailed')}
           // A page that is not loaded yet may still hold a match.
           empty={resource.hasMore ? undefined : emptyState}
-          skeleton={
-            <SkeletonGroup className="gap-3 px-5">
-              {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-                <Skeleton key={rowIndex} className="h-24 rounded-2xl" />
-              ))}
-            </SkeletonGroup>
-          }
+          skeleton={<WordListSkeleton />}
         >
           {() => <WordList key={deferredQuery} resource={resource} />}
         </QueryState>

@@ -24,6 +24,9 @@ const variants = {
   small: { fontSize: 11, lineHeight: 14, weight: 'semibold', letterSpacing: 0.2, maxScale: 2 },
 } satisfies Record<string, TextVariantStyle>;
 
+/** Upper bound for headers and bars that never scroll, so that they leave space for content. */
+export const MAX_FIXED_TEXT_SCALE = 1.3;
+
 export type TextVariant = keyof typeof variants;
 
 export const TEXT_VARIANTS: Record<TextVariant, TextVariantStyle> = variants;

@@ -8,11 +8,13 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../ui/AppText';
 import { IconCircle } from '../ui/IconCircle';
 import { PressableCard } from '../ui/PressableCard';
+import { useIsTextLarge } from '../ui/useIsNarrow';
 import { ALERT_STYLES } from './alertStyles';
 
 export function AlertCard({ alert }: { alert: Alert }): ReactElement {
   const linkTo = useLinkTo();
   const { formatTime } = useFormatter();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <PressableCard
@@ -22,8 +24,8 @@ export function AlertCard({ alert }: { alert: Alert }): ReactElement {
     >
       <IconCircle {...ALERT_STYLES[getAlertKind(alert.topic)]} size={44} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <AppText variant="cardTitle" className="flex-1">
+        <View className="flex-row flex-wrap items-start gap-x-2">
+          <AppText variant="cardTitle" className={isTextLarge ? 'w-full' : 'flex-1'}>
             {alert.title}
           </AppText>
           <AppText isTabular variant="caption" color="secondary" className="pt-0.5">

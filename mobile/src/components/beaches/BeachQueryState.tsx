@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { BeachRank } from '../../api/generated/models';
 import type { Resource } from '../../api/resource';
 import { QueryState } from '../query/QueryState';
-import { BeachesSkeleton } from './BeachesSkeleton';
+import { Skeleton } from '../ui/Skeleton';
+import { SkeletonGroup } from '../ui/SkeletonGroup';
 
 interface BeachQueryStateProps {
   resource: Resource<BeachRank | null>;
@@ -19,7 +20,15 @@ export function BeachQueryState({ resource, children }: BeachQueryStateProps): R
   return (
     <QueryState
       resource={resource}
-      skeleton={<BeachesSkeleton rowCount={2} />}
+      skeleton={
+        <SkeletonGroup className="gap-3 px-5">
+          <Skeleton className="h-[250px] rounded-3xl" />
+          <Skeleton className="h-6 w-20 rounded-full" />
+          <Skeleton className="h-7 w-2/5 rounded-full" />
+          <Skeleton className="h-3.5 w-1/4 rounded-full" />
+          <Skeleton className="h-[72px] rounded-3xl" />
+        </SkeletonGroup>
+      }
       errorTitle={t('loadFailed')}
       empty={{
         icon: 'umbrella-outline',

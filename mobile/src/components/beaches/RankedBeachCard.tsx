@@ -6,9 +6,11 @@ import type { BeachRank } from '../../api/generated/models';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/PressableCard';
 import { RemoteImage } from '../ui/RemoteImage';
+import { useIsTextLarge } from '../ui/useIsNarrow';
 
 export function RankedBeachCard({ beach }: { beach: BeachRank }): ReactElement {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <PressableCard
@@ -21,21 +23,25 @@ export function RankedBeachCard({ beach }: { beach: BeachRank }): ReactElement {
         </AppText>
       </View>
       <View className="flex-1">
-        <AppText variant="cardTitle">
-          {beach.name}
-          {beach.area !== '' && (
-            <AppText variant="caption" color="secondary">{`\u00A0· ${beach.area}`}</AppText>
-          )}
-        </AppText>
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+          <AppText variant="cardTitle" className="shrink">
+            {beach.name}
+          </AppText>
+          <AppText variant="caption" weight="medium" color="primaryText" className="shrink">
+            {beach.area}
+          </AppText>
+        </View>
         <AppText variant="caption" color="secondary">
           {beach.reason}
         </AppText>
       </View>
-      <RemoteImage
-        url={beach.photoUrl}
-        fallbackIcon="umbrella-outline"
-        className="h-[72px] w-[26%] rounded-2xl"
-      />
+      {!isTextLarge && (
+        <RemoteImage
+          url={beach.photoUrl}
+          fallbackIcon="umbrella-outline"
+          className="h-[72px] w-[26%] rounded-2xl"
+        />
+      )}
     </PressableCard>
   );
 }

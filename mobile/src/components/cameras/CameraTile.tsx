@@ -33,7 +33,7 @@ export function CameraTile({ camera }: { camera: Camera }): ReactElement {
         style={status === 'live' ? undefined : INACTIVE_STYLE}
       />
       <View className="absolute inset-x-2.5 top-2.5 items-start">
-        <Badge label={statusLabel} tone={status === 'live' ? 'dangerSolid' : 'whiteNeutral'} />
+        <Badge label={statusLabel} tone={status === 'live' ? 'dangerSolid' : 'dark'} />
       </View>
       <AppText variant="smallTitle" numberOfLines={2} className="px-1">
         {camera.name}

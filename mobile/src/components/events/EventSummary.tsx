@@ -48,7 +48,7 @@ export function EventSummary({ event, marker }: EventSummaryProps): ReactElement
         <AppText variant="cardTitle" numberOfLines={3}>
           {event.title}
         </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={2}>
+        <AppText variant="caption" color="secondary" numberOfLines={3}>
           {joinDetails(time, event.venue)}
         </AppText>
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_FIXED_TEXT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { Switch, type SwitchProps } from '../ui/Switch';
 import { TextButton } from '../ui/TextButton';
@@ -19,10 +20,21 @@ export function MyCategoriesToggle({
 
   return (
     <View className="mt-1 flex-row items-center gap-3 px-5">
-      <AppText variant="bodySmall" weight="medium" className="flex-1">
+      <AppText
+        variant="bodySmall"
+        weight="medium"
+        className="flex-1"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+      >
         {t('myCategories.title')}
       </AppText>
-      {value && <TextButton label={t('myCategories.edit')} onPress={onEdit} />}
+      {value && (
+        <TextButton
+          label={t('myCategories.edit')}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          onPress={onEdit}
+        />
+      )}
       <Switch aria-label={t('myCategories.title')} value={value} onValueChange={onValueChange} />
     </View>
   );

@@ -25,9 +25,12 @@ export function Countdown({ flight, variant, unitVariant }: CountdownProps): Rea
       <AppText role="timer" variant={variant} color="white" isTabular>
         {formatTimer(seconds)}
       </AppText>
-      <AppText variant={unitVariant} weight="semibold" color="white">
-        {t(seconds * SECOND_MS < HOUR_MS ? 'flights.minutesUnit' : 'flights.hoursUnit')}
-      </AppText>
+      {/* Without a unit, mm:ss would read as a time of day. */}
+      {seconds * SECOND_MS < HOUR_MS && (
+        <AppText variant={unitVariant} weight="semibold" color="white">
+          {t('flights.minutesUnit')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { StaleBadge } from '../query/StaleBadge';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { PressableScale } from '../ui/PressableScale';
+import { useIsNarrow } from '../ui/useIsNarrow';
 import { Countdown } from './Countdown';
 import { NoArrivalText } from './NoArrivalText';
 
@@ -22,6 +23,7 @@ export function NextArrivalTile(): ReactElement {
   const flights = useFlights();
   const flight = useNextArrival(flights);
   const isStale = useIsStale(flights);
+  const isNarrow = useIsNarrow();
 
   return (
     <View className="flex-1">
@@ -40,7 +42,11 @@ export function NextArrivalTile(): ReactElement {
                 </TileLabel>
                 {flight ? (
                   <View>
-                    <Countdown flight={flight} variant="title" unitVariant="caption" />
+                    <Countdown
+                      flight={flight}
+                      variant={isNarrow ? 'headline' : 'title'}
+                      unitVariant="caption"
+                    />
                     <AppText variant="caption" color="white" numberOfLines={2}>
                       {t('flights.flightFrom', {
                         flightNo: flight.flightNo,

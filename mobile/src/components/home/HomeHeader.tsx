@@ -4,31 +4,40 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ISLAND } from '../../config/island';
-import { useIslandDate } from '../../hooks/useClock';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { useIsNarrow } from '../ui/useIsNarrow';
+import { HomeDate } from './HomeDate';
+
+const MIN_WIDTH_FOR_INLINE_TITLE = 390;
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation('home');
-  const { formatDate } = useFormatter();
   const navigation = useNavigation();
-  const today = useIslandDate();
   const islandName = ISLAND.name[useLanguage()];
-  const isNarrow = useIsNarrow();
-  const titleVariant = isNarrow ? 'title' : 'display';
+  const isTitleBelowButtons = useIsNarrow(MIN_WIDTH_FOR_INLINE_TITLE);
+
+  const title = (
+    <AppText role="heading" variant="title">
+      {islandName}{' '}
+      <AppText variant="title" color="primaryText">
+        {t('titleSuffix')}
+      </AppText>
+    </AppText>
+  );
 
   return (
-    <View className="pt-2">
-      <View className="flex-row items-end gap-2">
-        <AppText variant="cardTitle" weight="medium" color="secondary" className="flex-1">
-          {formatDate(today, isNarrow ? 'weekdayDayMonth' : 'full')}
-        </AppText>
+    <View className="pb-1 pt-2">
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <HomeDate />
+          {!isTitleBelowButtons && title}
+        </View>
         <IconButton
           icon="notifications-outline"
           aria-label={t('recentAlerts')}
+          className="mr-2"
           onPress={() => navigation.navigate('RecentAlerts')}
         />
         <IconButton
@@ -37,12 +46,7 @@ export function HomeHeader(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       </View>
-      <AppText role="heading" variant={titleVariant}>
-        {islandName}{' '}
-        <AppText variant={titleVariant} color="primaryText">
-          {t('titleSuffix')}
-        </AppText>
-      </AppText>
+      {isTitleBelowButtons && title}
     </View>
   );
 }

@@ -22,12 +22,16 @@ export function NameDaysSummary({
   const date = useDateUnlessToday(dailyInfo.date);
 
   return (
-    <View className={isBesideWeather ? 'flex-1 gap-0.5' : 'flex-1 flex-row items-center gap-2'}>
+    <View
+      className={
+        isBesideWeather ? 'flex-1 gap-0.5' : 'flex-1 flex-row flex-wrap items-baseline gap-x-2'
+      }
+    >
       <Label className="text-right">{joinDetails(t('nameDays'), date)}</Label>
       <AppText
         variant="smallTitle"
         numberOfLines={2}
-        className={isBesideWeather ? 'text-right' : 'flex-1'}
+        className={isBesideWeather ? 'text-right' : 'shrink'}
       >
         {dailyInfo.nameDays.join(', ')}
       </AppText>

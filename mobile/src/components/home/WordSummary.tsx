@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { DailyInfo } from '../../api/generated/models';
 import { AppText } from '../ui/AppText';
@@ -12,17 +13,19 @@ export function WordSummary({ dailyInfo }: { dailyInfo: DailyInfo }): ReactEleme
 
   return (
     <>
-      {hasWord && (
-        <>
-          <Label>{t('word')}</Label>
-          <AppText variant="smallTitle" color="primaryText" className="shrink">
-            {dailyInfo.word}
-          </AppText>
-        </>
-      )}
-      <AppText variant="caption" color="secondary" numberOfLines={1} className="flex-1">
-        {hasWord ? dailyInfo.meaning : t('openToday')}
-      </AppText>
+      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+        {hasWord && (
+          <>
+            <Label>{t('word')}</Label>
+            <AppText variant="smallTitle" color="primaryText" className="shrink">
+              {dailyInfo.word}
+            </AppText>
+          </>
+        )}
+        <AppText variant="caption" color="secondary" numberOfLines={1} className="shrink">
+          {hasWord ? dailyInfo.meaning : t('openToday')}
+        </AppText>
+      </View>
       <Icon name="chevron-forward" size={18} color="secondary" />
     </>
   );

@@ -13,7 +13,7 @@ interface TileLabelProps {
 
 export function TileLabel({ icon, color, children }: TileLabelProps): ReactElement {
   return (
-    <View className="flex-row gap-1.5">
+    <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={13} color={color} />
       <Label color={color} className="flex-1">
         {children}

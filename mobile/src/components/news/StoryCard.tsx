@@ -9,12 +9,9 @@ import { Label } from '../ui/Label';
 import { PressableCard } from '../ui/PressableCard';
 import { RemoteImage } from '../ui/RemoteImage';
 import type { DeleteAccessibilityProps } from '../ui/SwipeToDelete';
-import { useIsNarrow } from '../ui/useIsNarrow';
+import { useIsTextLarge } from '../ui/useIsNarrow';
 import { BookmarkButton } from './BookmarkButton';
 import { RelativeTime } from './RelativeTime';
-
-/** At a large text size the headline takes the image's space. */
-const MIN_WIDTH_FOR_IMAGE = 250;
 
 interface StoryCardProps extends DeleteAccessibilityProps {
   article: Story;
@@ -35,7 +32,7 @@ export const StoryCard = memo(function StoryCard({
 }: StoryCardProps): ReactElement {
   const { t } = useTranslation('news');
   const navigation = useNavigation();
-  const imageUri = useIsNarrow(MIN_WIDTH_FOR_IMAGE) ? null : (storedImageUri ?? article.imageUrl);
+  const imageUri = useIsTextLarge() ? null : (storedImageUri ?? article.imageUrl);
   const label = article.isBreaking ? t('breaking') : article.category;
 
   return (

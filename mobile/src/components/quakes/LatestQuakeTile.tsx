@@ -15,17 +15,22 @@ import { QueryState } from '../query/QueryState';
 import { StaleBadge } from '../query/StaleBadge';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/PressableCard';
+import { useIsNarrow } from '../ui/useIsNarrow';
 
 function QuakeSummary({ quake }: { quake: Quake }): ReactElement {
   const { formatRelativeTime } = useFormatter();
   const { magnitude, distanceFromTown } = useQuakeText(quake);
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const isStrong = getQuakeSeverity(quake.magnitude) === 'strong';
 
   return (
     <View>
       <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-        <AppText variant="title" color={isStrong ? 'dangerText' : 'foreground'}>
+        <AppText
+          variant={isNarrow ? 'headline' : 'title'}
+          color={isStrong ? 'dangerText' : 'foreground'}
+        >
           {magnitude}
         </AppText>
         <AppText variant="caption" color="secondary">

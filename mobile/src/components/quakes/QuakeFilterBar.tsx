@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { MIN_MAGNITUDES, QUAKE_PERIODS, type QuakeFilter } from '../../domain/quakes';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { useIsTextLarge } from '../ui/useIsNarrow';
 
 export interface QuakeFilterProps {
   filter: QuakeFilter;
@@ -12,13 +13,14 @@ export interface QuakeFilterProps {
 
 export function QuakeFilterBar({ filter, onFilterChange }: QuakeFilterProps): ReactElement {
   const { t } = useTranslation(['live', 'common']);
+  const isTextLarge = useIsTextLarge();
 
   return (
     // The controls wrap onto two lines where a segment would be narrower than 44 px.
     <View className="flex-row flex-wrap gap-2">
       <SegmentedControl
         aria-label={t('quakes.periodLabel')}
-        className="grow-[5] basis-[146px]"
+        className={isTextLarge ? 'w-full' : 'grow-[5] basis-[146px]'}
         options={QUAKE_PERIODS.map((value) => ({ value, label: t(`quakes.periods.${value}`) }))}
         value={filter.period}
         onChange={(period) => onFilterChange({ ...filter, period })}

@@ -8,6 +8,7 @@ import { getQuakeSeverity } from '../../domain/quakes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useQuakeText } from '../../hooks/useQuakeText';
 import { AppText } from '../ui/AppText';
+import { useIsTextLarge } from '../ui/useIsNarrow';
 import { MagnitudeBadge } from './MagnitudeBadge';
 
 interface QuakeRowProps {
@@ -26,6 +27,7 @@ export const QuakeRow = memo(function QuakeRow({
 }: QuakeRowProps): ReactElement {
   const { t } = useTranslation('live');
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { formatAge } = useFormatter();
   const { distanceFromTown, depthPhrase } = useQuakeText(quake);
 
@@ -40,8 +42,8 @@ export const QuakeRow = memo(function QuakeRow({
     >
       <MagnitudeBadge magnitude={quake.magnitude} />
       <View className="flex-1">
-        <View className="flex-row items-baseline gap-2">
-          <AppText variant="cardTitle" className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <AppText variant="cardTitle" className={isTextLarge ? 'w-full' : 'flex-1'}>
             {quake.place}
           </AppText>
           <AppText variant="caption" color="secondary">

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Resource } from '../../api/resource';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsStale } from '../../hooks/useIsStale';
+import { MAX_FIXED_TEXT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { StaleBadge } from './StaleBadge';
 
@@ -24,7 +25,13 @@ export function FreshnessMark({ resource }: { resource: Resource<unknown> }): Re
   return (
     <View className="shrink flex-row items-center gap-1.5">
       <View className={`h-2 w-2 rounded-full ${dotColorClass}`} />
-      <AppText variant="caption" color="secondary" isTabular className="shrink">
+      <AppText
+        variant="caption"
+        color="secondary"
+        isTabular
+        className="shrink"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+      >
         {t('updated', { time: formatTime(resource.updatedAt) })}
       </AppText>
     </View>

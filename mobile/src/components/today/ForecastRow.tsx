@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   formatTemperature,
@@ -13,6 +13,11 @@ import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { WeatherIcon } from './WeatherIcon';
 
+// Five columns share one row.
+const MAX_TEXT_SCALE = 1.5;
+const DAY_WIDTH = 56;
+const TEMPERATURE_WIDTH = 30;
+
 interface ForecastRowProps {
   day: ScaledForecastDay;
   isToday: boolean;
@@ -22,6 +27,7 @@ export function ForecastRow({ day, isToday }: ForecastRowProps): ReactElement {
   const { t } = useTranslation('today');
   const { formatDate } = useFormatter();
   const { colors } = useTheme();
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const low = formatTemperature(day.minC);
   const high = formatTemperature(day.maxC);
   const label = t('weather.forecastDay', {
@@ -38,13 +44,22 @@ export function ForecastRow({ day, isToday }: ForecastRowProps): ReactElement {
       aria-label={label}
       className="min-h-11 flex-row items-center gap-2 px-4"
     >
-      <AppText variant="smallTitle" className="min-w-14">
-        {isToday ? t('weather.today') : formatDate(day.date, 'weekdayShort')}
-      </AppText>
+      <View style={{ minWidth: DAY_WIDTH * textScale }}>
+        <AppText variant="smallTitle" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {isToday ? t('weather.today') : formatDate(day.date, 'weekdayShort')}
+        </AppText>
+      </View>
       <WeatherIcon icon={day.icon} size={22} />
-      <AppText variant="caption" color="secondary" isTabular className="min-w-8 text-right">
-        {low}
-      </AppText>
+      <View className="items-end" style={{ minWidth: TEMPERATURE_WIDTH * textScale }}>
+        <AppText
+          variant="caption"
+          color="secondary"
+          isTabular
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {low}
+        </AppText>
+      </View>
       <View className="mx-1 h-1.5 flex-1 rounded-full bg-muted">
         <LinearGradient
           colors={[colors.primarySoft, colors.warningSolid]}
@@ -58,9 +73,11 @@ export function ForecastRow({ day, isToday }: ForecastRowProps): ReactElement {
           }}
         />
       </View>
-      <AppText variant="smallTitle" isTabular className="min-w-7 text-right">
-        {high}
-      </AppText>
+      <View className="items-end" style={{ minWidth: TEMPERATURE_WIDTH * textScale }}>
+        <AppText variant="smallTitle" isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {high}
+        </AppText>
+      </View>
     </View>
   );
 }

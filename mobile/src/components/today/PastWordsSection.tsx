@@ -12,6 +12,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
+import { useIsTextLarge } from '../ui/useIsNarrow';
 
 const PREVIEW_WORD_COUNT = 4;
 
@@ -19,19 +20,18 @@ export function PastWordsSection({ resource }: { resource: Resource<DailyInfo[]>
   const { t } = useTranslation('today');
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
+  const layoutClasses = useIsTextLarge() ? 'items-start' : 'flex-row items-center gap-3';
 
   function renderWord({ date, word, meaning }: DailyInfo): ReactElement {
     return (
       <Pressable
         key={date}
         role="button"
-        className="min-h-11 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
+        className={`min-h-11 px-4 py-3 active:bg-muted ${layoutClasses}`}
         onPress={() => navigation.navigate('WordArchive', { query: word })}
       >
-        <AppText variant="cardTitle" className="shrink">
-          {word}
-        </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={1} className="flex-1">
+        <AppText variant="cardTitle">{word}</AppText>
+        <AppText variant="caption" color="secondary" numberOfLines={2} className="shrink grow">
           {meaning}
         </AppText>
         <AppText variant="caption" color="secondary">

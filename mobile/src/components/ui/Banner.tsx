@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TONES, type Tone } from '../../theme/tones';
+import { MAX_FIXED_TEXT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +32,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONES[tone];
+  // An action shares its row with the title.
+  const scaleProps = action && { maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE };
 
   return (
     <View
@@ -41,7 +44,12 @@ export function Banner({
       <View className={clsx('flex-row gap-2.5', message ? 'items-start' : 'min-h-11 items-center')}>
         <Icon name={icon} size={20} color={content} />
         <View className={clsx('flex-1', !message && 'py-2')}>
-          <AppText variant={message ? 'smallTitle' : 'caption'} weight="semibold" color={content}>
+          <AppText
+            variant={message ? 'smallTitle' : 'caption'}
+            weight="semibold"
+            color={content}
+            {...scaleProps}
+          >
             {title}
           </AppText>
           {message ? (
@@ -50,7 +58,7 @@ export function Banner({
             </AppText>
           ) : null}
         </View>
-        {action && <TextButton color={content} {...action} />}
+        {action && <TextButton color={content} {...action} {...scaleProps} />}
       </View>
       {children}
     </View>

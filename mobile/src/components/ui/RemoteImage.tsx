@@ -49,9 +49,9 @@ export function RemoteImage({
         (fallback ?? (
           <View
             testID="image-fallback"
-            className="absolute inset-0 items-center justify-center opacity-50"
+            className="absolute inset-0 items-center justify-center bg-primary-tint"
           >
-            <Icon name={fallbackIcon} size={30} color="secondary" />
+            <Icon name={fallbackIcon} size={32} color="primarySoft" />
           </View>
         ))
       )}

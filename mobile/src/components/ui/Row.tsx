@@ -5,6 +5,7 @@ import type { Tone } from '../../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { useIsTextLarge } from './useIsNarrow';
 
 export interface RowProps {
   title: string;
@@ -25,9 +26,10 @@ export function Row({
   onPress,
   children,
 }: RowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-3">
-      {icon && <IconCircle icon={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconCircle icon={icon} tone={tone} />}
       <View className="flex-1">
         <AppText variant="cardTitle" weight="medium">
           {title}

@@ -33,9 +33,11 @@ export function SearchField({ className, ...inputProps }: SearchFieldProps): Rea
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
         maxLength={MAX_QUERY_LENGTH}
-        className="min-h-12 min-w-0 flex-1 text-foreground placeholder:text-secondary"
+        className="min-h-12 min-w-0 flex-1 placeholder:text-secondary"
         style={{
+          color: colors.foreground,
           fontFamily: FONT_FAMILIES.regular,
           fontSize: TEXT_VARIANTS.body.fontSize,
           outlineStyle: 'solid',

@@ -13,8 +13,8 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
     // The negative margin offsets the height that the action's 44 px touch target adds.
-    <View className="-mb-2 min-h-11 flex-row items-center gap-3">
-      <AppText role="heading" variant="heading" className="flex-1">
+    <View className="-mb-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText role="heading" variant="heading" className="shrink">
         {title}
       </AppText>
       {action && <TextButton {...action} />}

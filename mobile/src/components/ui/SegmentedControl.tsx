@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { MAX_FIXED_TEXT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { TabList } from './TabList';
 import type { SelectionProps } from './types';
@@ -40,6 +41,8 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             role="tab"
             aria-selected={index === selectedIndex}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={option.label}
             className="min-h-11 flex-1 items-center justify-center py-2 active:opacity-60"
             onPress={() => onChange(option.value)}
           >
@@ -49,6 +52,7 @@ export function SegmentedControl<Value>({
               color={index === selectedIndex ? 'primaryText' : 'secondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
             >
               {option.label}
             </AppText>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_FIXED_TEXT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -27,7 +28,13 @@ export function StackHeader({
       <IconButton icon={backIcon} aria-label={t('back')} onPress={() => navigation.goBack()} />
       <View className="flex-1">
         {title ? (
-          <AppText role="heading" variant="heading" className="text-center" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="heading"
+            className="text-center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          >
             {title}
           </AppText>
         ) : null}

@@ -7,12 +7,14 @@ import type { Action } from './types';
 
 interface TextButtonProps extends Action {
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
 export function TextButton({
   label,
   onPress,
   color = 'primaryText',
+  ...textProps
 }: TextButtonProps): ReactElement {
   return (
     <Pressable
@@ -20,7 +22,7 @@ export function TextButton({
       className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
       onPress={() => onPress()}
     >
-      <AppText variant="caption" weight="semibold" color={color}>
+      <AppText variant="caption" weight="semibold" color={color} {...textProps}>
         {label}
       </AppText>
     </Pressable>

@@ -5,7 +5,7 @@ export const beaches: Translation<typeof english> = {
   title: 'Top 10 παραλίες',
   updatedAt: 'Ενημερώθηκε στις {{time}}',
   updatedOnDate: 'Ενημερώθηκε στις {{time}}, {{date}}',
-  earlierList: 'Η σημερινή λίστα δεν έχει βγει ακόμη. Βλέπετε την πιο πρόσφατη ({{date}}).',
+  earlierList: 'Η σημερινή λίστα δεν είναι ακόμη διαθέσιμη. Βλέπετε την πιο πρόσφατη ({{date}}).',
   rankToday: 'Νο {{rank}} σήμερα',
   rankOnDate: 'Νο {{rank}} στις {{date}}',
   reason: 'Γιατί μπήκε στη λίστα',

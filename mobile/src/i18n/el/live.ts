@@ -7,10 +7,9 @@ export const live: Translation<typeof english> = {
   segments: { flights: 'Πτήσεις', earthquakes: 'Σεισμοί', vessels: 'Πλοία' },
   map: { recenter: 'Επαναφορά του χάρτη' },
   flights: {
-    nextArrivalIn: 'Επόμενη άφιξη',
+    nextArrivalIn: 'Επόμενη άφιξη σε',
     arrivals: 'Αφίξεις',
     minutesUnit: 'λεπ.',
-    hoursUnit: 'ώρ.',
     flightFrom: '{{flightNo}} από {{origin}}',
     onTime: 'Στην ώρα της',
     late: 'Καθυστέρηση {{duration}}',

@@ -14,7 +14,7 @@ export const settings: Translation<typeof english> = {
     breaking: { title: 'Έκτακτα νέα', subtitle: 'Μόνο τα σημαντικά' },
     quakes: { title: 'Σεισμοί', subtitle: 'Μεγέθους άνω του 4' },
     cruise: { title: 'Κρουαζιέρες', subtitle: 'Όταν φτάνει πλοίο' },
-    topBeach: { title: 'Κορυφαία παραλία', subtitle: 'Όταν αλλάζει το Νο 1' },
+    topBeach: { title: 'Κορυφαία παραλία', subtitle: 'Όταν αλλάζει το Νο\u00A01' },
   },
   syncFailed: {
     title: 'Οι επιλογές σας δεν ισχύουν ακόμη',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const today: Translation<typeof english> = {
   weather: {
     conditions: {
-      clear: 'Αίθριος',
+      clear: 'Λιακάδα',
       'partly-cloudy': 'Λίγα σύννεφα',
       cloudy: 'Συννεφιά',
       rain: 'Βροχή',
@@ -13,6 +13,7 @@ export const today: Translation<typeof english> = {
       fog: 'Ομίχλη',
       unknown: 'Καιρός',
     },
+    clearNight: 'Ξαστεριά',
     wind: '{{force}} μποφόρ',
     asOf: 'Στις {{date}}',
     today: 'Σήμερα',

@@ -2,7 +2,7 @@ export const beaches = {
   title: 'Top 10 beaches',
   updatedAt: 'Updated at {{time}}',
   updatedOnDate: 'Updated at {{time}}, {{date}}',
-  earlierList: 'Today’s list isn’t out yet. This is the list of {{date}}.',
+  earlierList: 'This list is from {{date}}. Today’s isn’t available yet.',
   rankToday: 'No. {{rank}} today',
   rankOnDate: 'No. {{rank}} on {{date}}',
   reason: 'Why it made the list',

@@ -7,7 +7,6 @@ export const live = {
     nextArrivalIn: 'Next arrival in',
     arrivals: 'Arrivals',
     minutesUnit: 'min',
-    hoursUnit: 'h',
     flightFrom: '{{flightNo}} from {{origin}}',
     onTime: 'On time',
     late: '{{duration}} late',

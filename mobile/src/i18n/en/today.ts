@@ -10,6 +10,7 @@ export const today = {
       fog: 'Fog',
       unknown: 'Weather',
     },
+    clearNight: 'Clear',
     wind: 'Wind {{force}} Bft',
     asOf: 'As of {{date}}',
     today: 'Today',
