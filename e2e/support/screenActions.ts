@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 /** The server derives the id from the show's title, "Island Voices". */
 export const PODCAST_PATH = '/podcasts/56c68a59db445025364334f359929b1f';
 
-/** An embedded page draws after a message from the app, and reports no completion. */
-const EMBEDDED_PAGE_DELAY_MS = 1000;
+/** An embedded page draws once it has the theme's CSS variables, and reports no completion. */
+const EMBEDDED_PAGE_DELAY_MS = 500;
 
 /** Resets navigation to `path` through the browser's history, which is faster than a page load. */
 export async function openPath(page: Page, path: string): Promise<void> {
@@ -28,7 +28,7 @@ export async function waitForMedia(page: Page): Promise<void> {
       ) && [...document.querySelectorAll('video')].every((video) => video.played.length > 0),
   );
   for (const frame of page.mainFrame().childFrames()) {
-    await frame.waitForLoadState();
+    await frame.locator('html[style*="--"]').waitFor({ state: 'attached' });
     await page.waitForTimeout(EMBEDDED_PAGE_DELAY_MS);
   }
 }

@@ -27,7 +27,7 @@ export function RankedBeachCard({ beach }: { beach: BeachRank }): ReactElement {
           <AppText variant="cardTitle" className="shrink">
             {beach.name}
           </AppText>
-          <AppText variant="caption" weight="medium" color="primaryText" className="shrink">
+          <AppText variant="caption" color="secondary" className="shrink">
             {beach.area}
           </AppText>
         </View>

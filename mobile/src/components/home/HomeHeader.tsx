@@ -10,18 +10,20 @@ import { IconButton } from '../ui/IconButton';
 import { useIsNarrow } from '../ui/useIsNarrow';
 import { HomeDate } from './HomeDate';
 
-const MIN_WIDTH_FOR_INLINE_TITLE = 390;
+const MIN_WIDTH_FOR_INLINE_TITLE = 375;
+// The largest size at which each language's title fits beside the buttons.
+const TITLE_VARIANTS = { en: 'title', el: 'headline' } as const;
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const islandName = ISLAND.name[useLanguage()];
+  const language = useLanguage();
   const isTitleBelowButtons = useIsNarrow(MIN_WIDTH_FOR_INLINE_TITLE);
 
   const title = (
-    <AppText role="heading" variant="title">
-      {islandName}{' '}
-      <AppText variant="title" color="primaryText">
+    <AppText role="heading" variant={TITLE_VARIANTS[language]}>
+      {ISLAND.name[language]}{' '}
+      <AppText variant={TITLE_VARIANTS[language]} color="primaryText">
         {t('titleSuffix')}
       </AppText>
     </AppText>

@@ -9,9 +9,13 @@ import { Label } from '../ui/Label';
 import { PressableCard } from '../ui/PressableCard';
 import { RemoteImage } from '../ui/RemoteImage';
 import type { DeleteAccessibilityProps } from '../ui/SwipeToDelete';
-import { useIsTextLarge } from '../ui/useIsNarrow';
+import { useIsNarrow, useIsTextLarge } from '../ui/useIsNarrow';
 import { BookmarkButton } from './BookmarkButton';
 import { RelativeTime } from './RelativeTime';
+
+// The bookmark button is positioned just left of the image.
+const REGULAR_CLASSES = { image: 'h-[84px] w-[84px] rounded-2xl', bookmark: 'right-[98px]' };
+const NARROW_CLASSES = { image: 'h-16 w-16 rounded-xl', bookmark: 'right-[78px]' };
 
 interface StoryCardProps extends DeleteAccessibilityProps {
   article: Story;
@@ -33,6 +37,7 @@ export const StoryCard = memo(function StoryCard({
   const { t } = useTranslation('news');
   const navigation = useNavigation();
   const imageUri = useIsTextLarge() ? null : (storedImageUri ?? article.imageUrl);
+  const classes = useIsNarrow() ? NARROW_CLASSES : REGULAR_CLASSES;
   const label = article.isBreaking ? t('breaking') : article.category;
 
   return (
@@ -44,7 +49,7 @@ export const StoryCard = memo(function StoryCard({
         <BookmarkButton
           article={article}
           surface="card"
-          className={`absolute bottom-0.5 ${imageUri ? 'right-[98px]' : 'right-0.5'}`}
+          className={`absolute bottom-0.5 ${imageUri ? classes.bookmark : 'right-0.5'}`}
         />
       }
       {...accessibilityProps}
@@ -66,11 +71,7 @@ export const StoryCard = memo(function StoryCard({
         </View>
       </View>
       {imageUri ? (
-        <RemoteImage
-          url={imageUri}
-          fallbackIcon="newspaper-outline"
-          className="h-[84px] w-[84px] rounded-2xl"
-        />
+        <RemoteImage url={imageUri} fallbackIcon="newspaper-outline" className={classes.image} />
       ) : null}
     </PressableCard>
   );

@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 
 import { FONT_FAMILIES } from '../../theme/fonts';
 import { TEXT_VARIANTS } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -20,6 +21,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ className, ...inputProps }: SearchFieldProps): ReactElement {
+  const { colors } = useTheme();
   const { t } = useTranslation();
 
   return (

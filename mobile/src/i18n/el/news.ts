@@ -22,7 +22,7 @@ export const news: Translation<typeof english> = {
     largerText: 'Μεγαλύτερο κείμενο',
   },
   saved: {
-    title: 'Αποθηκευμένα άρθρα',
+    title: 'Αποθηκευμένα',
     add: 'Αποθήκευση άρθρου: {{title}}',
     remove: 'Αφαίρεση από τα αποθηκευμένα: {{title}}',
     savedToday: 'Σήμερα',
