@@ -1,31 +1,20 @@
-import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { build } from 'esbuild';
+import { buildHashSource, bundlePageFile } from '../scripts/bundlePageFile';
 
 const OUTPUT_PATH = path.join(import.meta.dirname, 'dist/map.html');
 
-async function bundleFile(entryPoint: string): Promise<string> {
-  const { outputFiles } = await build({
-    absWorkingDir: import.meta.dirname,
-    entryPoints: [entryPoint],
-    bundle: true,
-    minify: true,
-    write: false,
-    target: ['chrome87', 'safari15'],
-    // Leaflet's style sheet refers to images of controls that the page does not use.
-    loader: { '.geojson': 'json', '.png': 'empty' },
-  });
-  return outputFiles.map((file) => file.text).join('');
-}
+// Leaflet's style sheet refers to images of controls that the page does not use.
+const LOADERS = { '.geojson': 'json', '.png': 'empty' } as const;
 
-const [script, style] = await Promise.all([bundleFile('src/main.ts'), bundleFile('src/map.css')]);
+const script = await bundlePageFile(path.join(import.meta.dirname, 'src/main.ts'), LOADERS);
+const style = await bundlePageFile(path.join(import.meta.dirname, 'src/map.css'), LOADERS);
 
 // The WebView service adds the app's font as an inline style with a data URL.
 const contentSecurityPolicy = [
   "default-src 'none'",
-  `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+  `script-src ${buildHashSource(script)}`,
   "style-src 'unsafe-inline'",
   'font-src data:',
 ].join('; ');

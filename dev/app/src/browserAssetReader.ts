@@ -1,5 +1,5 @@
+import articlePage from '@fanari/mobile/article-page/dist/article.html';
 import mapPage from '@fanari/mobile/map-page/dist/map.html';
-import articlePage from '@fanari/mobile/src/components/article/articlePage.html';
 import { loadPageHtml, type AssetReader } from '@fanari/mobile/src/services/webView/pageHtml';
 import { Asset } from 'expo-asset';
 

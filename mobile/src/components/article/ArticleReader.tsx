@@ -1,18 +1,20 @@
-import { useEffect, useMemo, useReducer, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import articlePage from '../../../article-page/dist/article.html';
 import type { Story } from '../../domain/savedArticle';
 import { useRelatedArticles } from '../../hooks/useArticles';
 import { useHeroImageUri } from '../../hooks/useHeroImageUri';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { usePageMessage } from '../../hooks/usePageMessage';
 import { useLanguage } from '../../i18n/useLanguage';
+import { getCorrectedTime } from '../../services/clock';
 import { useServices } from '../../services/Services';
-import type { WebViewHandle } from '../../services/webView/WebView';
 import { useReaderStore } from '../../store/readerStore';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
-import articlePage from './articlePage.html';
+import type { ArticleMessage } from './articleMessages';
 import { renderArticleSections } from './articleSections';
 
 const PAGE_SOURCE = { asset: articlePage };
@@ -33,22 +35,18 @@ export function ArticleReader({ article, onOpenArticle }: ArticleReaderProps): R
   const systemScale = Math.min(useWindowDimensions().fontScale, TEXT_VARIANTS.body.maxScale);
   const textScale = useReaderStore((state) => state.textScale) * systemScale;
 
-  const [now] = useState(() => new Date());
+  const [now] = useState(getCorrectedTime);
   const heroImageUri = useHeroImageUri(article);
   const relatedArticles = useRelatedArticles(article.id).data;
-  const sections = useMemo(
-    () => renderArticleSections({ article, heroImageUri, relatedArticles, language, now }),
-    [article, heroImageUri, relatedArticles, language, now],
-  );
-
-  const webViewRef = useRef<WebViewHandle>(null);
-  const [loadCount, countLoad] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => {
-    if (loadCount > 0) {
-      const styleProperties = { ...colors, textScale, bottomInset: `${bottomInset}px` };
-      webViewRef.current?.postMessage(JSON.stringify({ language, styleProperties, sections }));
-    }
-  }, [loadCount, language, colors, textScale, bottomInset, sections]);
+  const serializedMessage = useMemo(() => {
+    const message: ArticleMessage = {
+      language,
+      styleProperties: { ...colors, textScale, bottomInset: `${bottomInset}px` },
+      sections: renderArticleSections({ article, heroImageUri, relatedArticles, language, now }),
+    };
+    return JSON.stringify(message);
+  }, [article, heroImageUri, relatedArticles, language, now, colors, textScale, bottomInset]);
+  const { webViewRef, onLoad } = usePageMessage(serializedMessage);
 
   function openExternalLink(url: string): void {
     if (EXTERNAL_URL.test(url)) {
@@ -61,7 +59,7 @@ export function ArticleReader({ article, onOpenArticle }: ArticleReaderProps): R
       ref={webViewRef}
       source={PAGE_SOURCE}
       accessibilityLabel={article.title}
-      onLoad={countLoad}
+      onLoad={onLoad}
       onMessage={onOpenArticle}
       onLinkPress={openExternalLink}
     />

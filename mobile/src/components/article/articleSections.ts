@@ -5,9 +5,7 @@ import { convertToUpperCase } from '../../i18n/convertToUpperCase';
 import { createFormatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
 import type { Language } from '../../i18n/language';
-
-/** The HTML of each element of `articlePage.html`, by its id. */
-export type ArticleSections = Record<'hero' | 'heading' | 'story' | 'source' | 'related', string>;
+import type { ArticleSections } from './articleMessages';
 
 interface ArticleContent {
   article: Story;

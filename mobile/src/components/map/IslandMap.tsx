@@ -1,12 +1,12 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import mapPage from '../../../map-page/dist/map.html';
 import type { Coordinates } from '../../domain/geography';
+import { usePageMessage } from '../../hooks/usePageMessage';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/Services';
-import type { WebViewHandle } from '../../services/webView/WebView';
 import { useTheme } from '../../theme/useTheme';
 import { IconButton } from '../ui/IconButton';
 import type { MapCommand, MapEvent, MapScene } from './mapMessages';
@@ -42,8 +42,6 @@ export function IslandMap({
   const { t } = useTranslation('live');
   const { colors } = useTheme();
   const language = useLanguage();
-  const webViewRef = useRef<WebViewHandle>(null);
-  const [loadCount, setLoadCount] = useState(0);
   const [hasUserMoved, setHasUserMoved] = useState(false);
 
   const drawCommand = useMemo(
@@ -54,15 +52,10 @@ export function IslandMap({
       }),
     [colors, language, pins, line, focus, maxFocusZoom],
   );
-
-  useEffect(() => {
-    if (loadCount > 0) {
-      webViewRef.current?.postMessage(drawCommand);
-    }
-  }, [drawCommand, loadCount]);
+  const { webViewRef, onLoad } = usePageMessage(drawCommand);
 
   function handleLoad(): void {
-    setLoadCount((count) => count + 1);
+    onLoad();
     setHasUserMoved(false);
   }
 

@@ -6,7 +6,7 @@
     <meta name="referrer" content="no-referrer" />
     <meta
       http-equiv="Content-Security-Policy"
-      content="default-src 'none'; img-src https: http: data:; media-src https: http:; font-src data:; style-src 'unsafe-inline'; script-src 'nonce-page'; base-uri 'none'; form-action 'none'"
+      content="default-src 'none'; img-src https: http: data:; media-src https: http:; font-src data:; style-src 'unsafe-inline'; script-src SCRIPT_HASH; base-uri 'none'; form-action 'none'"
     />
     <title>Fanari</title>
     <!-- ArticleReader supplies the custom properties: the theme's colours and the text scale. -->
@@ -243,37 +243,6 @@
     </article>
     <section id="related"></section>
 
-    <script nonce="page">
-      // Looked up before the story is inserted, because its HTML may use the same ids.
-      const sectionElements = [...document.querySelectorAll('body [id]')];
-      let renderedSections = {};
-
-      // Replacing only the sections that changed keeps the reader's scroll position.
-      window.addEventListener('message', (event) => {
-        const { language, styleProperties, sections } = JSON.parse(event.data);
-        document.documentElement.lang = language;
-        for (const [name, value] of Object.entries(styleProperties)) {
-          document.documentElement.style.setProperty(`--${name}`, value);
-        }
-        for (const element of sectionElements) {
-          if (sections[element.id] !== renderedSections[element.id]) {
-            element.innerHTML = sections[element.id];
-          }
-        }
-        renderedSections = sections;
-      });
-
-      document.getElementById('related').addEventListener('click', (event) => {
-        const card = event.target.closest('button');
-        if (card) {
-          window.ReactNativeWebView.postMessage(card.value);
-        }
-      });
-
-      // An image that cannot load leaves no gap.
-      document.addEventListener('error', (event) => (event.target.hidden = true), {
-        capture: true,
-      });
-    </script>
+    <!-- script -->
   </body>
 </html>
