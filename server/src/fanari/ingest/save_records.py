@@ -21,8 +21,9 @@ from fanari.core.errors import NotFoundError
 from fanari.ingest.absence import build_absence_condition
 from fanari.ingest.batch import RecordBatch, SkippedItem
 from fanari.ingest.editor_input import prepare_editor_batch
+from fanari.ingest.hidden_beaches import find_hidden_beaches, restore_hidden_beaches
 from fanari.ingest.models import SourceRow
-from fanari.ingest.origin import EditorOrigin, Origin, get_editor_email, get_source_id
+from fanari.ingest.origin import EditorOrigin, Origin, SourceOrigin, get_editor_email, get_source_id
 from fanari.ingest.ownership import assign_row, expand_row_ids
 from fanari.ingest.screening import screen_batch
 from fanari.ingest.stored_rows import (
@@ -54,12 +55,16 @@ def save_records(
     if isinstance(origin, EditorOrigin):
         batch = prepare_editor_batch(session, record_type, batch)
     batch = screen_batch(batch)
+    is_ranking_poll = record_type is RecordType.BEACH_RANKS and isinstance(origin, SourceOrigin)
+    hidden_beaches = find_hidden_beaches(session) if is_ranking_poll else []
 
     result = SaveResult(skipped_items=list(batch.skipped_items))
     for start in range(0, len(batch.records), CHUNK_SIZE):
         chunk = replace(batch, records=batch.records[start : start + CHUNK_SIZE])
         write_chunk(session, record_type, chunk, result, origin=origin, now=now)
     result.removed_ids = remove_records(session, record_type, batch, origin=origin, now=now)
+    if hidden_beaches:
+        restore_hidden_beaches(session, hidden_beaches, result.created_ids + result.updated_ids)
 
     changed_ids = result.created_ids + result.updated_ids + result.removed_ids
     finish_write(session, record_type, changed_ids, origin=origin, now=now)

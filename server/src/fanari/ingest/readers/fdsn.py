@@ -8,11 +8,15 @@ from pydantic import BaseModel
 
 from fanari.core.island import QUAKE_REGION
 from fanari.ingest.batch import RecordBatch
+from fanari.ingest.formats.parsing import require_valid_item
 from fanari.ingest.readers.reading import PollContext, PollStep
 
 TRAILING_WINDOW = timedelta(hours=24)
 FULL_WINDOW = timedelta(days=30)
 FULL_PASS_INTERVAL = timedelta(minutes=10)
+# A quiet day may hold only events that have no magnitude yet. More than this, with no valid one,
+# means that the service's format changed, which must not look like a day without earthquakes.
+MAX_INCOMPLETE_EVENTS = 2
 # A URL from a service's query builder has these, and they conflict with the ones set here.
 OVERRIDDEN_PARAMETERS = [
     "start",
@@ -43,7 +47,8 @@ def read_fdsn_service(poll: PollContext) -> Iterator[PollStep]:
 
 
 def fetch_events(poll: PollContext, start_time: datetime) -> RecordBatch:
-    return poll.parse_response(poll.fetch_url(build_query_url(poll.url, start_time)))
+    batch = poll.parse_response(poll.fetch_url(build_query_url(poll.url, start_time)))
+    return require_valid_item(batch) if len(batch.skipped_items) > MAX_INCOMPLETE_EVENTS else batch
 
 
 def build_query_url(source_url: str, start_time: datetime) -> str:
