@@ -84,8 +84,13 @@ def test_short_password_is_a_field_error_with_its_limit(client, token):
 
 
 @pytest.mark.parametrize("password", ["abababababab", f"{EDITOR_EMAIL}1"])
-def test_weak_password_is_refused_and_the_link_stays_valid(client, token, password):
+def test_weak_password_is_refused(client, token, password):
     assert get_error(reset_password(client, token, password)) == (400, "weak_password")
+
+
+def test_link_stays_valid_after_a_refused_password(client, token):
+    reset_password(client, token, "a" * 12)
+
     assert reset_password(client, token).status_code == 204
 
 

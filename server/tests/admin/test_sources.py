@@ -31,10 +31,15 @@ def test_every_format_is_offered(administrator):
     assert {item["format"] for item in formats} == set(FormatName)
 
 
-def test_preview_shows_records_and_saves_nothing(administrator, definition):
+def test_preview_shows_records(administrator, definition):
     preview = administrator.post("/admin/source-previews", json=definition).json()
 
     assert (preview["records"][0]["flightNo"], preview["skippedCount"]) == ("XY204", 1)
+
+
+def test_preview_saves_nothing(administrator, definition):
+    administrator.post("/admin/source-previews", json=definition).raise_for_status()
+
     assert administrator.get("/flights").json() == administrator.get("/admin/sources").json() == []
 
 

@@ -33,10 +33,15 @@ def test_each_format_becomes_webp(editor, image_format):
     assert (image.format, image.size) == ("WEBP", (40, 20))
 
 
-def test_image_is_public_and_immutable(editor, client):
+def test_image_url_is_under_the_public_url(editor):
     url = upload_file(editor, build_photo()).json()["url"]
 
     assert url.startswith(f"{PUBLIC_URL}/uploads/")
+
+
+def test_image_is_served_as_immutable(editor, client):
+    url = upload_file(editor, build_photo()).json()["url"]
+
     assert client.get(url).headers["Cache-Control"] == "public, max-age=31536000, immutable"
 
 

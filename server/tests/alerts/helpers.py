@@ -5,11 +5,10 @@ from fanari.alerts.triggers import create_time_based_alerts
 from fanari.content.content_types import CONTENT_TYPES
 from fanari.core.database import open_session
 from fanari.ingest.batch import RecordBatch
-from fanari.ingest.origin import EditorOrigin
 from fanari.ingest.save_records import save_records
 from tests.builders import NOW
+from tests.ingest.helpers import EDITOR
 
-EDITOR = EditorOrigin("editor@example.com")
 RECORD_TYPES_BY_SCHEMA = {content.schema: name for name, content in CONTENT_TYPES.items()}
 
 

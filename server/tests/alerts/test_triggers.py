@@ -4,10 +4,7 @@ from datetime import timedelta
 import pytest
 
 from fanari.content.record_type import RecordType
-from fanari.core.database import open_session
-from fanari.ingest.save_records import apply_override
 from tests.alerts.helpers import (
-    EDITOR,
     load_alert_ids,
     load_alerts,
     publish_records,
@@ -21,6 +18,7 @@ from tests.builders import (
     build_quake,
     insert_records,
 )
+from tests.ingest.helpers import EDITOR, override_record
 
 pytestmark = pytest.mark.usefixtures("database")
 
@@ -32,15 +30,10 @@ def build_occurrence(day_count):
     return build_event(id=f"weekly-{day_count}", series_id="weekly", starts_at=starts_at)
 
 
-def override_columns(record_type, row_id, **values):
-    with open_session() as session:
-        apply_override(session, record_type, row_id, values, origin=EDITOR, now=NOW)
-
-
 def test_editor_confirmation_creates_a_breaking_alert():
     publish_records(build_article(published_at=NOW - timedelta(days=1)))
 
-    override_columns(RecordType.ARTICLES, "a1", breaking_confirmed_at=NOW)
+    override_record(RecordType.ARTICLES, "a1", breaking_confirmed_at=NOW)
 
     assert load_alert_ids() == ["breaking-a1"]
 
@@ -98,7 +91,7 @@ def test_series_listed_without_an_alert_never_alerts():
 
 def test_event_listed_without_an_alert_does_not_alert_when_it_reappears():
     publish_records(build_event(), origin=IMPORT_WITHOUT_ALERTS)
-    override_columns(RecordType.EVENTS, "e1", is_missing=True)
+    override_record(RecordType.EVENTS, "e1", is_missing=True)
 
     publish_records(build_event())
 

@@ -20,13 +20,22 @@ def run_command(command, *arguments):
     return CliRunner().invoke(app, [*command.split(), *map(str, arguments)], catch_exceptions=False)
 
 
-def test_parse_prints_records_and_reports_skipped_items(tmp_path):
+@pytest.fixture
+def quakes_file(tmp_path):
     file = tmp_path / "quakes.txt"
     file.write_bytes(build_fdsn_text(build_fdsn_line(), build_fdsn_line("q2", magnitude="")))
+    return file
 
-    result = run_command("parse fdsn-text", file)
+
+def test_parse_prints_the_records(quakes_file):
+    result = run_command("parse fdsn-text", quakes_file)
 
     assert [(quake["id"], quake["depthKm"]) for quake in json.loads(result.stdout)] == [("q1", 12)]
+
+
+def test_parse_reports_skipped_items_on_stderr(quakes_file):
+    result = run_command("parse fdsn-text", quakes_file)
+
     assert result.stderr.startswith("skipped line 3: magnitude")
 
 
