@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
@@ -47,4 +48,14 @@ test('the image of a removed article is deleted only at the next launch', async 
 
   await launchApp(imageStore);
   expect(imageStore.findUri('ferry')).toBeUndefined();
+});
+
+test('a stored article that this launch could not read keeps its image', async () => {
+  await AsyncStorage.setItem('saved-article:ferry', '{"version":2,"value":{}}');
+  const imageStore = createFakeImageStore();
+  await imageStore.save('ferry', 'https://example.com/ferry.webp');
+
+  await launchApp(imageStore);
+
+  expect(imageStore.findUri('ferry')).toBeDefined();
 });

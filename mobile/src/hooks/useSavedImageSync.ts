@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { SavedArticle } from '../domain/savedArticle';
 import type { ImageStore } from '../services/imageStore/ImageStore';
 import { useServices } from '../services/Services';
-import { useSavedArticlesStore } from '../store/savedArticlesStore';
+import { listStoredArticleIds, useSavedArticlesStore } from '../store/savedArticlesStore';
 import { useIsOnline } from './useIsOnline';
 
 async function storeMissingImages(
@@ -28,8 +28,9 @@ export function useSavedImageSync(): void {
 
   // Images of removed articles stay until the next launch, so that Undo also works offline.
   useEffect(() => {
-    const savedIds = useSavedArticlesStore.getState().articles.map(({ articleId }) => articleId);
-    void imageStore.removeAllExcept(savedIds).catch(noop);
+    void listStoredArticleIds()
+      .then((articleIds) => imageStore.removeAllExcept(articleIds))
+      .catch(noop);
   }, [imageStore]);
 
   useEffect(() => {

@@ -14,7 +14,11 @@ export const useAlertPreferencesStore = createPersistedStore<AlertPreferences>({
     cruise: v.boolean(),
     topBeach: v.boolean(),
     eventsAll: v.boolean(),
-    eventCategories: v.array(v.picklist(EVENT_CATEGORIES)),
+    // The categories come from the API, and a change to them must not reset the other choices.
+    eventCategories: v.pipe(
+      v.array(v.string()),
+      v.transform((names) => EVENT_CATEGORIES.filter((category) => names.includes(category))),
+    ),
   }),
   initialState: {
     breaking: false,

@@ -14,7 +14,7 @@ const reminderSchema = v.object({
   notifyAt: timestampSchema,
   localNotificationId: v.string(),
   isAllDay: v.boolean(),
-  category: v.picklist(EVENT_CATEGORIES),
+  category: v.fallback(v.picklist(EVENT_CATEGORIES), 'other'),
   venue: v.string(),
   posterUrl: v.nullable(v.string()),
 });

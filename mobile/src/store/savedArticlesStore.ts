@@ -47,6 +47,11 @@ export function useSavedArticle(articleId: string): SavedArticle | undefined {
   );
 }
 
+/** Unlike the store, this includes the articles that could not be read at this launch. */
+export function listStoredArticleIds(): Promise<string[]> {
+  return storedArticles.listIds();
+}
+
 /** Updates the store at once, and reverts it if the device refuses the write. */
 export async function saveArticle(article: SavedArticle): Promise<SaveResult> {
   const otherArticles = listOtherArticles(article);

@@ -41,6 +41,16 @@ test('a failed read does not overwrite the stored value', async () => {
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
+test('setting an unchanged state leaves the value of a later release in place', async () => {
+  const storedJson = '{"version":2,"value":{"total":3}}';
+  await AsyncStorage.setItem('counter', storedJson);
+  await hydrateStores();
+
+  useCounterStore.setState({ count: 0 });
+
+  expect(await AsyncStorage.getItem('counter')).toBe(storedJson);
+});
+
 test('a failed write is reported', async () => {
   const onFailure = jest.fn();
   const unsubscribe = subscribeToWriteFailures(onFailure);

@@ -1,5 +1,6 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
+import { shallow } from 'zustand/shallow';
 
 import {
   defineStorageItem,
@@ -52,13 +53,24 @@ function reportWriteFailure(): void {
   writeFailureListeners.forEach((listener) => listener());
 }
 
-function createPersistStorage<State>(item: StorageItem<State>): PersistStorage<State> {
+function createPersistStorage<State>(
+  item: StorageItem<State>,
+  initialState: State,
+): PersistStorage<State> {
+  let previousState = initialState;
   return {
     async getItem() {
       const state = await item.read();
+      previousState = state ?? previousState;
       return state === undefined ? null : { state };
     },
-    setItem: (_key, { state }) => item.write(state).catch(reportWriteFailure),
+    async setItem(_key, { state }) {
+      // Writing an unchanged state would replace a stored value that this launch could not read.
+      if (!shallow(state, previousState)) {
+        previousState = state;
+        await item.write(state).catch(reportWriteFailure);
+      }
+    },
     removeItem: () => item.remove(),
   };
 }
@@ -72,7 +84,7 @@ export function createPersistedStore<State extends object>({
   const useStore = create<State>()(
     persist(() => initialState, {
       name: definition.key,
-      storage: createPersistStorage(defineStorageItem(definition)),
+      storage: createPersistStorage(defineStorageItem(definition), initialState),
     }),
   );
   registerStore({

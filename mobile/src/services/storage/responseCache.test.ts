@@ -8,6 +8,8 @@ import {
   type CacheEntry,
 } from './responseCache';
 
+const LATER_TIME = '2027-06-29T08:00:00.000Z';
+
 function buildEntry(index: number, json = '[]'): CacheEntry {
   const fetchedAt = new Date(Date.UTC(2027, 5, 29, 7, 0, index)).toISOString();
   return { key: `entry-${index}`, json, etag: null, fetchedAt, dataUpdatedAt: null };
@@ -26,6 +28,33 @@ async function storeAndRestore(entries: CacheEntry[]) {
 
 test('an entry survives a restart', async () => {
   const cache = await storeAndRestore([buildEntry(0)]);
+
+  expect(cache.get('entry-0')).toMatchObject(buildEntry(0));
+});
+
+test('an unchanged body is not written again', async () => {
+  await storeAndRestore([buildEntry(0)]);
+  const expectedJson = await AsyncStorage.getItem('cache:entry-0');
+
+  await storeAndRestore([buildEntry(0), { ...buildEntry(0), fetchedAt: LATER_TIME }]);
+
+  expect(await AsyncStorage.getItem('cache:entry-0')).toBe(expectedJson);
+});
+
+test('the time of a revalidation survives a restart', async () => {
+  const cache = await storeAndRestore([buildEntry(0), { ...buildEntry(0), fetchedAt: LATER_TIME }]);
+
+  expect(cache.get('entry-0')?.fetchedAt).toBe(LATER_TIME);
+});
+
+test('a stored body does not take the time of a newer one that could not be stored', async () => {
+  const cache = await storeAndRestore([buildEntry(0)]);
+  const newerEntry = { ...buildEntry(0, '[1]'), etag: '"2"', fetchedAt: LATER_TIME };
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await cache.set(newerEntry);
+  await cache.set(newerEntry);
+
+  await cache.restore();
 
   expect(cache.get('entry-0')).toMatchObject(buildEntry(0));
 });

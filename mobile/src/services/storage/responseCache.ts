@@ -1,32 +1,18 @@
-import * as v from 'valibot';
-
-import { defineStorageCollection } from './storageCollection';
+import {
+  readStoredEntries,
+  removeStoredEntries,
+  removeTimestamps,
+  writeStoredEntry,
+  writeTimestamps,
+  type StoredEntry,
+} from './responseStorage';
 
 export const MAX_CACHE_BYTES = 4_000_000;
 export const MAX_CACHE_ENTRY_COUNT = 150;
 /** Stays under the 2 MB value that Android can read, after the quotes in `json` are escaped. */
 export const MAX_CACHE_ENTRY_BYTES = 1_500_000;
 
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-
-const storedEntrySchema = v.object({
-  key: v.string(),
-  /** The body as the server sent it, including fields that only a later release understands. */
-  json: v.string(),
-  etag: v.nullable(v.string()),
-  fetchedAt: timestampSchema,
-  dataUpdatedAt: v.nullable(timestampSchema),
-  byteCount: v.number(),
-});
-
-type StoredEntry = v.InferOutput<typeof storedEntrySchema>;
 export type CacheEntry = Omit<StoredEntry, 'byteCount'>;
-
-const storedEntries = defineStorageCollection({
-  keyPrefix: 'cache:',
-  version: 1,
-  schema: storedEntrySchema,
-});
 
 /** The last response of each read call. No method rejects: the app works without a cache. */
 export interface ResponseCache {
@@ -35,7 +21,8 @@ export interface ResponseCache {
   get(key: string): CacheEntry | undefined;
   listKeys(): string[];
   countBytes(): number;
-  set(entry: CacheEntry): Promise<void>;
+  /** Resolves with the keys of the entries that were evicted. */
+  set(entry: CacheEntry): Promise<string[]>;
   remove(key: string): Promise<void>;
   clear(): Promise<void>;
 }
@@ -52,39 +39,58 @@ function selectRetainedEntries(entries: StoredEntry[]): StoredEntry[] {
     });
 }
 
-function ignoreStorageError(): void {}
-
 export function createResponseCache(): ResponseCache {
   let entries: StoredEntry[] = [];
 
-  function get(key: string): CacheEntry | undefined {
+  function getEntry(key: string): StoredEntry | undefined {
     return entries.find((entry) => entry.key === key);
+  }
+
+  function listKeys(): string[] {
+    return entries.map((entry) => entry.key);
   }
 
   function replaceEntries(nextEntries: StoredEntry[]): Promise<void> {
     entries = nextEntries;
-    return storedEntries.removeMatching((key) => !get(key)).catch(ignoreStorageError);
+    return removeStoredEntries((key) => !getEntry(key));
+  }
+
+  async function insertEntry(entry: CacheEntry): Promise<void> {
+    const newEntry = { ...entry, byteCount: new TextEncoder().encode(entry.json).length };
+    if (newEntry.byteCount > MAX_CACHE_ENTRY_BYTES) {
+      return;
+    }
+    const otherEntries = entries.filter(({ key }) => key !== entry.key);
+    await replaceEntries(selectRetainedEntries([newEntry, ...otherEntries]));
+    if (getEntry(entry.key)?.json === entry.json) {
+      await writeStoredEntry(newEntry);
+    }
+  }
+
+  function revalidateEntry(entry: CacheEntry): Promise<void> {
+    entries = entries.map((cached) =>
+      cached.key === entry.key ? { ...cached, ...entry } : cached,
+    );
+    return writeTimestamps(entries);
   }
 
   return {
     async restore() {
-      entries = await storedEntries.readAll();
+      entries = await readStoredEntries();
     },
-    get,
-    listKeys: () => entries.map((entry) => entry.key),
+    get: getEntry,
+    listKeys,
     countBytes: () => entries.reduce((total, entry) => total + entry.byteCount, 0),
     async set(entry) {
-      const newEntry = { ...entry, byteCount: new TextEncoder().encode(entry.json).length };
-      if (newEntry.byteCount > MAX_CACHE_ENTRY_BYTES) {
-        return;
-      }
-      const otherEntries = entries.filter(({ key }) => key !== entry.key);
-      await replaceEntries(selectRetainedEntries([newEntry, ...otherEntries]));
-      if (entries.includes(newEntry)) {
-        await storedEntries.write(entry.key, newEntry).catch(ignoreStorageError);
-      }
+      const previousKeys = listKeys();
+      const cachedEntry = getEntry(entry.key);
+      const isUnchanged = cachedEntry?.etag === entry.etag && cachedEntry.json === entry.json;
+      await (isUnchanged ? revalidateEntry(entry) : insertEntry(entry));
+      return previousKeys.filter((key) => !getEntry(key));
     },
     remove: (key) => replaceEntries(entries.filter((entry) => entry.key !== key)),
-    clear: () => replaceEntries([]),
+    async clear() {
+      await Promise.all([replaceEntries([]), removeTimestamps()]);
+    },
   };
 }

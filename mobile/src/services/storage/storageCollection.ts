@@ -14,6 +14,8 @@ interface StorageCollectionDefinition<Value> extends StorageFormat<Value> {
 export interface StorageCollection<Value> {
   /** Resolves with every valid value, in no particular order. */
   readAll(): Promise<Value[]>;
+  /** Includes the ids of values that cannot be read. Rejects if the storage fails. */
+  listIds(): Promise<string[]>;
   write(id: string, value: Value): Promise<void>;
   remove(id: string): Promise<void>;
   removeMatching(shouldRemove: (id: string) => boolean): Promise<void>;
@@ -44,6 +46,7 @@ export function defineStorageCollection<Value>({
       const values = await Promise.all(ids.map((id) => getItem(id).read()));
       return values.filter((value) => value !== undefined);
     },
+    listIds,
     write: (id, value) => getItem(id).write(value),
     remove: (id) => getItem(id).remove(),
     removeMatching: (shouldRemove) =>
