@@ -7,10 +7,16 @@ import {
 import type { Article } from '../api/generated/models';
 import type { PagedResource, Resource } from '../api/resource';
 import { readCachedArticles } from '../services/content/cachedRecords';
-import { usePagedResource, useRecordResource, useResource } from './useResource';
+import { usePagedResource } from './usePagedResource';
+import { useRecordResource, useResource } from './useResource';
 
 export function useArticles(category?: string): PagedResource<Article> {
   return usePagedResource(buildArticlesEndpoint(category));
+}
+
+/** The feed's first page alone, however far the News screen is scrolled. */
+export function useTopArticles(): Resource<Article[]> {
+  return useResource(buildArticlesEndpoint().getPage(1));
 }
 
 export function useArticle(id: string): Resource<Article> {

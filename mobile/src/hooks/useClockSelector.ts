@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { SECOND_MS } from '../domain/duration';
+import { getCorrectedTime } from '../services/clock';
 import { subscribeToClock } from './useClock';
 
 /**
@@ -14,5 +15,5 @@ export function useClockSelector<Value>(select: (now: Date) => Value): Value {
     (onTick: () => void) => (isFocused ? subscribeToClock(SECOND_MS, onTick) : () => undefined),
     [isFocused],
   );
-  return useSyncExternalStore(subscribe, () => select(new Date()));
+  return useSyncExternalStore(subscribe, () => select(getCorrectedTime()));
 }

@@ -3,7 +3,8 @@ import { useEffect, useRef } from 'react';
 
 import type { Flight } from '../api/generated/models';
 import type { Resource } from '../api/resource';
-import { findNextArrival, getArrivalMs } from '../domain/flights';
+import { countSecondsToArrival, findNextArrival } from '../domain/flights';
+import { getCorrectedTime } from '../services/clock';
 import { useClockSelector } from './useClockSelector';
 
 /** Returns the next arrival. When its time comes, moves to the following one and refreshes once. */
@@ -15,7 +16,11 @@ export function useNextArrival({ data, refresh }: Resource<Flight[]>): Flight | 
   useEffect(() => {
     const previousArrival = previousArrivalRef.current;
     previousArrivalRef.current = nextArrival;
-    if (isFocused && previousArrival && getArrivalMs(previousArrival) <= Date.now()) {
+    if (
+      isFocused &&
+      previousArrival &&
+      countSecondsToArrival(previousArrival, getCorrectedTime()) === 0
+    ) {
       void refresh();
     }
   }, [nextArrival, isFocused, refresh]);

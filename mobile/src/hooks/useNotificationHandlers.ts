@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { alertsEndpoint } from '../api/endpoints';
 import { useServices } from '../services/Services';
+import { postponePrefetch } from '../store/prefetchStore';
 
 /** Refreshes Recent alerts when a notification arrives, and opens a tapped one. Mount it once. */
 export function useNotificationHandlers(): void {
@@ -24,6 +25,7 @@ export function useNotificationHandlers(): void {
       pushGateway.onOpen(({ path }) => {
         // The target screen must not reuse a response from before the announced change.
         void queryClient.invalidateQueries({ refetchType: 'none' });
+        postponePrefetch();
         linkTo(path);
       }),
     [pushGateway, queryClient, linkTo],

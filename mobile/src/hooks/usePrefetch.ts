@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { SECOND_MS } from '../domain/duration';
 import { useContentClient } from '../services/content/ContentClient';
 import { prefetchScreens } from '../services/content/prefetch';
+import { usePrefetchStore } from '../store/prefetchStore';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 
@@ -14,12 +15,18 @@ export function usePrefetch(): void {
   const client = useContentClient();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
+  const earliestStartMs = usePrefetchStore((state) => state.earliestStartMs);
 
   useEffect(() => {
     if (!isForeground || !isOnline) {
       return undefined;
     }
-    const timeout = setTimeout(() => void prefetchScreens(client), PREFETCH_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [client, isForeground, isOnline]);
+    const controller = new AbortController();
+    const delayMs = Math.max(PREFETCH_DELAY_MS, earliestStartMs - Date.now());
+    const timeout = setTimeout(() => void prefetchScreens(client, controller.signal), delayMs);
+    return () => {
+      clearTimeout(timeout);
+      controller.abort();
+    };
+  }, [client, isForeground, isOnline, earliestStartMs]);
 }

@@ -1,16 +1,21 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
+import { SECOND_MS } from '../domain/duration';
+import { getIslandInstant } from '../domain/islandTime';
+import { CLOCK_TOLERANCE_MS, getCorrectedTime } from '../services/clock';
 import { subscribeToConnectivity } from '../services/content/connectivity';
 import { useIslandDate } from './useClock';
 import { useIsForeground } from './useIsForeground';
 
-/** Refetches the visible screen on foreground, on reconnect and at island midnight. */
+/** At midnight itself, the server's clock or its cache can still answer for yesterday. */
+export const MIDNIGHT_DELAY_MS = CLOCK_TOLERANCE_MS + 5 * SECOND_MS;
+
+/** Refetches the visible screen on foreground, on reconnect and after island midnight. */
 export function useRefetchTriggers(): void {
   const queryClient = useQueryClient();
   const isForeground = useIsForeground();
   const today = useIslandDate();
-  const lastRefetchDate = useRef(today);
 
   useEffect(() => {
     focusManager.setFocused(isForeground);
@@ -21,9 +26,12 @@ export function useRefetchTriggers(): void {
   }, [isForeground]);
 
   useEffect(() => {
-    if (isForeground && today !== lastRefetchDate.current) {
-      lastRefetchDate.current = today;
-      void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    const elapsedMs = getCorrectedTime().getTime() - getIslandInstant(today).getTime();
+    if (!isForeground || elapsedMs >= MIDNIGHT_DELAY_MS) {
+      return undefined;
     }
+    const delayMs = MIDNIGHT_DELAY_MS - elapsedMs;
+    const timeout = setTimeout(() => void queryClient.invalidateQueries(), delayMs);
+    return () => clearTimeout(timeout);
   }, [queryClient, isForeground, today]);
 }

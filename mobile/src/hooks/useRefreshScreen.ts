@@ -1,6 +1,6 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 
-import { discardLaterPages } from '../services/content/queries';
+import { discardLaterPages } from '../services/content/pagedQueries';
 
 /** Returns the pull-to-refresh handler, which reloads every resource of the focused screen. */
 export function useRefreshScreen(): () => Promise<void> {
@@ -8,7 +8,7 @@ export function useRefreshScreen(): () => Promise<void> {
   return () => {
     // Offline, discarded pages could not be loaded again.
     if (onlineManager.isOnline()) {
-      discardLaterPages(queryClient, { type: 'active' });
+      discardLaterPages(queryClient);
     }
     return queryClient.refetchQueries({ type: 'active' });
   };

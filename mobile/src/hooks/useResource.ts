@@ -1,13 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery, type RefetchOptions } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
-import type { Endpoint, PagedEndpoint } from '../api/endpoints';
+import type { Endpoint } from '../api/endpoints';
 import { isNotFoundError } from '../api/errors';
-import type { PagedResource, Resource, ResourceStatus } from '../api/resource';
-import { removeDuplicates } from '../domain/collections';
+import type { Resource, ResourceStatus } from '../api/resource';
 import { useContentClient, type ContentClient } from '../services/content/ContentClient';
-import { buildPagedQuery, buildQuery } from '../services/content/queries';
+import { buildQuery } from '../services/content/queries';
 import { sortNewestFirst, type Snapshot } from '../services/content/snapshots';
 import { useIsOnline } from './useIsOnline';
 
@@ -30,13 +29,14 @@ function getStatus({ snapshot, error, isLive }: QueryOutcome<unknown>): Resource
   return snapshot ? 'unavailable' : 'loading';
 }
 
-function useOutcomeAsResource<Data>(
+export function useOutcomeAsResource<Data>(
   { snapshot, error, isLive }: QueryOutcome<Data>,
-  refetch: () => Promise<unknown>,
+  refetch: (options: RefetchOptions) => Promise<unknown>,
 ): Resource<Data> {
   const isOnline = useIsOnline();
   const refresh = useCallback(async () => {
-    await refetch();
+    // Repeated taps on Retry share one request.
+    await refetch({ cancelRefetch: false });
   }, [refetch]);
 
   return useMemo(() => {
@@ -82,40 +82,4 @@ export function useRecordResource<Item extends { id: string }>(
     [client, id, readCachedRecords],
   );
   return useResource(buildEndpoint(id), listedSnapshot);
-}
-
-export function usePagedResource<Item>(endpoint: PagedEndpoint<Item>): PagedResource<Item> {
-  const isFocused = useIsFocused();
-  const query = useInfiniteQuery({
-    ...buildPagedQuery(useContentClient(), endpoint),
-    enabled: isFocused,
-  });
-
-  const pages = query.data?.pages;
-  const { getItemKey } = endpoint;
-  const snapshot = useMemo(() => {
-    if (!pages?.[0]) {
-      return undefined;
-    }
-    // A new item shifts the others, so the end of one page can reappear on the next.
-    const items = pages.flatMap((page) => page.body);
-    return { body: removeDuplicates(items, getItemKey), entry: pages[0].entry };
-  }, [pages, getItemKey]);
-
-  const { hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
-  const loadMore = useCallback(() => {
-    // A hidden list can measure zero height, and then reports its end after every page.
-    if (isFocused && hasNextPage && !isFetchingNextPage) {
-      void fetchNextPage();
-    }
-  }, [isFocused, hasNextPage, isFetchingNextPage, fetchNextPage]);
-
-  const error = isFetchNextPageError ? null : query.error;
-  return {
-    ...useOutcomeAsResource({ snapshot, error }, query.refetch),
-    hasMore: hasNextPage,
-    isLoadingMore: isFetchingNextPage,
-    hasLoadMoreFailed: isFetchNextPageError && !isFetchingNextPage,
-    loadMore,
-  };
 }

@@ -2,8 +2,8 @@ import { useEffect, useMemo } from 'react';
 
 import type { DailyInfo } from '../api/generated/models';
 import type { PagedResource } from '../api/resource';
-import { removeDuplicates } from '../domain/collections';
-import { createSearchEntry, parseSearchTerms, searchEntries } from '../domain/search';
+import { parseSearchTerms, searchEntries } from '../domain/search';
+import { indexWords } from '../domain/words';
 import { useDailyArchive, useDailyInfo } from './useDailyInfo';
 
 /** Today's word and the archive, filtered by `query`. A search loads every remaining page. */
@@ -20,13 +20,10 @@ export function useWordSearch(query: string): PagedResource<DailyInfo> {
     }
   }, [isSearching, pastWords, hasLoadMoreFailed, loadMore]);
 
-  const entries = useMemo(() => {
-    const words = [...(dailyInfo?.word ? [dailyInfo] : []), ...(pastWords ?? [])];
-    // With no word scheduled, today's word is a repeat of one in the archive.
-    return removeDuplicates(words, (entry) => `${entry.word} ${entry.meaning}`).map((entry) =>
-      createSearchEntry(entry, entry.word, [entry.meaning, entry.example]),
-    );
-  }, [dailyInfo, pastWords]);
+  const entries = useMemo(
+    () => indexWords([...(dailyInfo ? [dailyInfo] : []), ...(pastWords ?? [])]),
+    [dailyInfo, pastWords],
+  );
 
   return { ...archive, data: pastWords && searchEntries(entries, terms) };
 }

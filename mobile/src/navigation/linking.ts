@@ -1,11 +1,12 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
+import { LINK_PREFIX } from '../config/links';
 import { LIVE_SEGMENTS, VESSEL_TABS, type StackParamList } from './routes';
 
 const CRUISE_PATH = /^\/?cruise\/?(\?.*)?$/;
 
 export const linking: LinkingOptions<StackParamList> = {
-  prefixes: ['fanari://'],
+  prefixes: [LINK_PREFIX],
   config: {
     // Puts the tabs below a linked screen on a cold start, so that it has a way back.
     initialRouteName: 'Tabs',

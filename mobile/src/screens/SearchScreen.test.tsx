@@ -12,6 +12,7 @@ const SERVER_CONTENT = {
     buildArticle({ id: 'harvest', title: 'Πρώιμος τρύγος', bodyHtml: '<p>Robola</p>' }),
   ],
   '/events': [
+    buildEvent({ title: 'Regatta', startsAt: '2027-06-28T09:00:00Z' }),
     buildEvent({ title: 'Jazz night', seriesId: 'jazz' }),
     buildEvent({ title: 'Jazz night', seriesId: 'jazz' }),
   ],
@@ -55,6 +56,14 @@ test.each([
   typeQuery(query);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('Search leaves out a cached event that has ended', async () => {
+  await openSearch();
+
+  typeQuery('regatta');
+
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
 });
 
 test('Search does not match markup', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { DataEffects } from '../components/effects/DataEffects';
+import { MIDNIGHT_DELAY_MS } from '../hooks/useRefetchTriggers';
 import { buildDailyInfo, buildWeather } from '../testing/builders';
 import { createFakeApi } from '../testing/fakeApi';
 import { renderApp } from '../testing/render';
@@ -82,6 +83,7 @@ test('the day changes at island midnight while the screen is open', async () => 
   api.respond('/daily', buildDailyInfo({ date: '2027-06-30', word: 'νόνα' }));
 
   await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await act(() => jest.advanceTimersByTimeAsync(MIDNIGHT_DELAY_MS));
 
   expect(screen.getByRole('heading', { name: 'Wednesday, 30 June' })).toBeOnTheScreen();
   expect(await screen.findByText('νόνα')).toBeOnTheScreen();

@@ -12,6 +12,14 @@ type Reply = Pick<AxiosResponse<unknown>, 'status' | 'data' | 'headers'>;
 type Handler = (params: Params) => Reply | Promise<Reply>;
 type Body = ((params: Params) => unknown) | object | string | null;
 
+interface ResponseOptions {
+  /** Defaults to `serverTime`; `null` omits the header. */
+  dataUpdatedAt?: string | null;
+  /** Defaults to the phone's time at the request. */
+  serverTime?: string;
+  delayMs?: number;
+}
+
 export interface RecordedRequest {
   method: string;
   path: string;
@@ -24,8 +32,7 @@ export interface RecordedRequest {
 export interface FakeApi {
   apiClient: AxiosInstance;
   requests: RecordedRequest[];
-  /** `dataUpdatedAt` defaults to the time of the request; `null` omits the header. */
-  respond(path: string, body: Body, options?: { dataUpdatedAt?: string | null }): void;
+  respond(path: string, body: Body, options?: ResponseOptions): void;
   /** Answers with the API's error for `status`, or without one drops the connection. */
   fail(path: string, status?: number): void;
   /** Drops the connection on every path, until `respond` is called for it. */
@@ -38,13 +45,20 @@ export interface FakeApi {
 const NULLABLE_PATHS = ['/daily', '/weather', '/radio/now', '/radio/station'];
 const RECORD_PATH = /^\/(articles|events|quakes)\/[^/]+$/;
 
-function createBodyHandler(body: Body, dataUpdatedAt?: string | null): Handler {
-  return (params) => {
+function createBodyHandler(body: Body, options: ResponseOptions = {}): Handler {
+  return async (params) => {
+    const { serverTime = new Date().toISOString(), dataUpdatedAt = serverTime, delayMs } = options;
     const value: unknown = typeof body === 'function' ? body(params) : body;
     const data = typeof value === 'string' ? value : JSON.stringify(value);
-    const freshness = dataUpdatedAt === undefined ? new Date().toISOString() : dataUpdatedAt;
     const checksum = [...data].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) | 0, 0);
-    const headers = { etag: `"${checksum}"`, ...(freshness && { 'x-data-updated-at': freshness }) };
+    const headers = {
+      etag: `"${checksum}"`,
+      date: new Date(serverTime).toUTCString(),
+      ...(dataUpdatedAt && { 'x-data-updated-at': dataUpdatedAt }),
+    };
+    if (delayMs) {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+    }
     return { status: 200, data, headers };
   };
 }
@@ -99,8 +113,7 @@ export function createFakeApi(bodiesByPath: Record<string, Body> = {}): FakeApi 
   return {
     apiClient,
     requests,
-    respond: (path, body, options) =>
-      handlers.set(path, createBodyHandler(body, options?.dataUpdatedAt)),
+    respond: (path, body, options) => handlers.set(path, createBodyHandler(body, options)),
     fail: (path, status) => handlers.set(path, createErrorHandler(status)),
     failAll() {
       handlers.clear();

@@ -5,7 +5,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { i18n } from '../i18n/i18n';
+import { clockStore } from '../services/clock';
 import { resetStores } from '../services/storage/persistedStore';
+import { usePrefetchStore } from '../store/prefetchStore';
 import { useToastStore } from '../store/toastStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -33,6 +35,8 @@ beforeEach(async () => {
   AppState.currentState = 'active';
   resetStores();
   useToastStore.setState(useToastStore.getInitialState());
+  usePrefetchStore.setState(usePrefetchStore.getInitialState());
+  clockStore.setState(clockStore.getInitialState());
   onlineManager.setOnline(true);
   await i18n.changeLanguage('en');
   await AsyncStorage.clear();

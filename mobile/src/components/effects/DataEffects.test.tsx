@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 
@@ -66,10 +67,14 @@ describe('the visible screen is refetched', () => {
     expect(await screen.findByText('Ferry strike')).toBeOnTheScreen();
   });
 
-  test('at island midnight', async () => {
-    await openNews();
+  test('after island midnight, once the server has also changed its day', async () => {
+    const { api } = await openNews();
+    api.respond('/articles', []);
+    await advanceTime(Date.parse('2027-06-30T00:00:00+03:00') - Date.now());
+    await advanceTime(9999);
+    api.respond('/articles', [buildArticle({ title: 'Ferry strike' })]);
 
-    await advanceTime(10 * 60_000);
+    await advanceTime(1);
 
     expect(await screen.findByText('Ferry strike')).toBeOnTheScreen();
   });
@@ -104,9 +109,31 @@ test('the change feed is disconnected in the background', async () => {
   expect(changeFeed.listener).toBeUndefined();
 });
 
+test('the change feed is disconnected while the device is offline', async () => {
+  const { changeFeed } = await openNews();
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(changeFeed.listener).toBeUndefined();
+});
+
+test('a change during a slow first request is fetched after it', async () => {
+  const api = createFakeApi();
+  api.respond('/articles', [], { delayMs: 8000 });
+  const changeFeed = createFakeChangeFeed();
+  await renderApp({ path: '/news', api, services: { changeFeed }, effects: <DataEffects /> });
+  await advanceTime(1);
+  api.respond('/articles', [buildArticle({ title: 'Ferry strike' })]);
+
+  changeFeed.listener?.onChange('articles');
+  await advanceTime(8000);
+
+  expect(await screen.findByText('Ferry strike')).toBeOnTheScreen();
+});
+
 test('the first page of every other screen is prefetched, even if one request fails', async () => {
   const { api } = await openNews();
-  api.fail('/flights');
+  api.fail('/flights', 500);
 
   await advanceTime(PREFETCH_DELAY_MS);
 

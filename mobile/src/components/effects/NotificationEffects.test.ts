@@ -5,6 +5,7 @@ import { buildEvent } from '../../testing/builders';
 import { createFakeApi } from '../../testing/fakeApi';
 import { createFakePush } from '../../testing/fakePushGateway';
 import { flushEffects, pressAndFlush, renderWithPush } from '../../testing/renderWithPush';
+import { advanceSeconds } from '../../testing/timers';
 
 const MESSAGE = { title: 'New event', body: 'The Birds', path: '/events/birds' };
 
@@ -18,6 +19,21 @@ test('the notification that launched the app opens its screen', async () => {
 
   expect(screen.getByRole('heading', { name: 'The Birds' })).toBeOnTheScreen();
 });
+
+test.each([
+  [119, 0],
+  [600, 1],
+])(
+  '%d s after an alert opened the app, the prefetch count is %d',
+  async (seconds, expectedCount) => {
+    const api = createFakeApi();
+    await renderWithPush({ path: '/', api, push: createFakePush({ launchMessage: MESSAGE }) });
+
+    await advanceSeconds(seconds);
+
+    expect(api.countRequests('/yachts')).toBe(expectedCount);
+  },
+);
 
 test('Back from a tapped notification returns to the interrupted screen', async () => {
   const { notificationCenter } = await renderWithEvent('/settings');

@@ -61,6 +61,16 @@ test('the countdown is correct as soon as the app returns from the background', 
   expect(screen.getByRole('timer')).toHaveTextContent('05:20');
 });
 
+test('the countdown follows the server when the phone’s clock is wrong', async () => {
+  const api = createFakeApi();
+  api.respond('/flights', FLIGHTS, { serverTime: '2027-06-29T09:45:00Z' });
+
+  await renderWithProviders(<NextArrivalTile />, { api });
+  await advanceSeconds(0);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('15:20');
+});
+
 test('after the last arrival the tile says that there are no more', async () => {
   await renderTile(FLIGHTS.slice(0, 1));
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useArticles } from '../../hooks/useArticles';
+import { useTopArticles } from '../../hooks/useArticles';
 import { useTopBeaches } from '../../hooks/useBeaches';
 import { useDailyInfo } from '../../hooks/useDailyInfo';
 import { useFlights } from '../../hooks/useFlights';
@@ -15,7 +15,7 @@ export function HomeOfflineBanner(): ReactElement {
     useDailyInfo(),
     useFlights(),
     useLatestQuake(),
-    useArticles(),
+    useTopArticles(),
     useTopBeaches(),
   ];
   return <OfflineBanner resources={resources} className="" />;

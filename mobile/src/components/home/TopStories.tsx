@@ -2,7 +2,7 @@ import { useLinkTo } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useArticles } from '../../hooks/useArticles';
+import { useTopArticles } from '../../hooks/useArticles';
 import { LeadStoryCard } from '../news/LeadStoryCard';
 import { StoryCard } from '../news/StoryCard';
 import { StoryListSkeleton } from '../news/StoryListSkeleton';
@@ -14,7 +14,7 @@ const STORY_COUNT = 3;
 export function TopStories(): ReactElement {
   const { t } = useTranslation('home');
   const linkTo = useLinkTo();
-  const resource = useArticles();
+  const resource = useTopArticles();
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createSavedArticle, type Story } from '../../domain/savedArticle';
 import { useBookmarkActions } from '../../hooks/useBookmarkActions';
+import { getCorrectedTime } from '../../services/clock';
 import { triggerHaptic } from '../../services/haptics';
 import { useSavedArticle } from '../../store/savedArticlesStore';
 import { IconButton } from '../ui/IconButton';
@@ -30,7 +31,7 @@ export function BookmarkButton({ article, surface, className }: BookmarkButtonPr
     if (savedArticle) {
       void removeBookmark(savedArticle);
     } else {
-      void addBookmark(createSavedArticle(article, new Date()));
+      void addBookmark(createSavedArticle(article, getCorrectedTime()));
     }
   }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Quake } from '../../api/generated/models';
+import { LINK_PREFIX } from '../../config/links';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useQuakeText } from '../../hooks/useQuakeText';
 import { useShare } from '../../hooks/useShare';
@@ -21,7 +22,7 @@ export function ShareQuakeButton({ quake }: { quake: Quake }): ReactElement {
       date: formatDate(quake.occurredAt, 'dayMonthYear'),
       time: formatTime(quake.occurredAt),
     });
-    share({ message, url: `fanari://quakes/${quake.id}` });
+    share({ message, url: `${LINK_PREFIX}quakes/${quake.id}` });
   }
 
   return <IconButton icon="share-outline" aria-label={t('common:share')} onPress={shareQuake} />;

@@ -107,6 +107,15 @@ describe('with nothing cached', () => {
   });
 });
 
+test('current data is not out of date on a phone whose clock is an hour fast', async () => {
+  const api = createFakeApi();
+  api.respond('/flights', [FLIGHT], { serverTime: '2027-06-29T06:00:00Z' });
+
+  await launchApp(api);
+
+  expect(screen.getByText('Updated 09:00')).toBeOnTheScreen();
+});
+
 describe('after a restart', () => {
   test('cached data is shown while the request is pending', async () => {
     const api = await cacheFlights();
@@ -133,6 +142,20 @@ describe('after a restart', () => {
     expect(screen.getByText('Athens: landed')).toBeOnTheScreen();
     expect(screen.getByText('Offline – updated 10:00')).toBeOnTheScreen();
     expect(await AsyncStorage.getItem('cache:flights')).toBe(storedEntry);
+  });
+
+  test('repeated taps on Retry share one request', async () => {
+    const api = await cacheFlights();
+    api.failAll();
+    await launchApp(api);
+    api.hang('/flights');
+    const requestCount = api.requests.length;
+
+    fireEvent.press(screen.getByRole('button'));
+    fireEvent.press(screen.getByRole('button'));
+    await flushRequests();
+
+    expect(api.requests).toHaveLength(requestCount + 1);
   });
 
   test('the banner adds the date of data from an earlier day', async () => {

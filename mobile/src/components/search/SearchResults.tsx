@@ -58,7 +58,7 @@ export const SearchResults = memo(function SearchResults({
     ),
     ...buildSection(
       t('wordCount', { count: words.length }),
-      words.map((dailyInfo) => ({ key: `word:${dailyInfo.word}`, type: 'word', dailyInfo })),
+      words.map((dailyInfo) => ({ key: `word:${dailyInfo.date}`, type: 'word', dailyInfo })),
     ),
   ];
   if (results.length === 0) {

@@ -2,8 +2,8 @@ import { SECOND_MS } from '../../domain/duration';
 
 /** A response can be cached this long, so an earlier request might not include the change. */
 const MIN_DELAY_MS = 2 * SECOND_MS;
-/** Spreads the requests of all connected phones. */
-const MAX_JITTER_MS = 2 * SECOND_MS;
+/** Spreads the requests of all connected phones, and leaves 1.5 s to show a change within 5 s. */
+const MAX_JITTER_MS = 1.5 * SECOND_MS;
 
 export interface RefetchScheduler {
   schedule(contentType: string): void;
@@ -11,7 +11,7 @@ export interface RefetchScheduler {
 }
 
 /**
- * Calls `refetch` 2 to 4 s after a change. A later change never postpones a scheduled refetch or
+ * Calls `refetch` 2 to 3.5 s after a change. A later change never postpones a scheduled refetch or
  * interrupts a running one, so a burst cannot starve the screen: it adds one more refetch.
  */
 export function createRefetchScheduler(

@@ -8,7 +8,8 @@ import {
 } from '../../api/endpoints';
 import type { Article, Event, Quake } from '../../api/generated/models';
 import type { ContentClient } from './ContentClient';
-import { readPages, readSnapshot } from './queries';
+import { readPages } from './pagedQueries';
+import { readSnapshot } from './queries';
 import { getCacheKey, sortNewestFirst, type Snapshot } from './snapshots';
 
 type ListOrRecord<Item> = Snapshot<Item[] | Item | null> | undefined;

@@ -1,12 +1,16 @@
 import { dailyArchiveEndpoint, dailyInfoEndpoint } from '../../api/endpoints';
 import type { DailyInfo, Event } from '../../api/generated/models';
 import { removeDuplicates } from '../../domain/collections';
+import { hasEventEnded } from '../../domain/events';
 import { extractText } from '../../domain/html';
 import type { Story } from '../../domain/savedArticle';
 import { createSearchEntry, type SearchEntry } from '../../domain/search';
+import { indexWords } from '../../domain/words';
+import { getCorrectedTime } from '../clock';
 import { readCachedArticles, readCachedEvents } from './cachedRecords';
 import type { ContentClient } from './ContentClient';
-import { readPages, readSnapshot } from './queries';
+import { readPages } from './pagedQueries';
+import { readSnapshot } from './queries';
 
 export interface SearchIndex {
   stories: SearchEntry<Story>[];
@@ -29,18 +33,19 @@ function indexStories(client: ContentClient, savedStories: Story[]): SearchEntry
 
 /** A recurring event appears once, at its next date. */
 function indexEvents(client: ContentClient): SearchEntry<Event>[] {
-  const events = readCachedEvents(client).map(({ body }) => body);
+  const now = getCorrectedTime();
+  const events = readCachedEvents(client)
+    .map(({ body }) => body)
+    .filter((event) => !hasEventEnded(event, now));
   return removeDuplicates(events, (event) => event.seriesId ?? event.id).map((event) =>
     createSearchEntry(event, event.title, [event.venue, event.description]),
   );
 }
 
-function indexWords(client: ContentClient): SearchEntry<DailyInfo>[] {
+function readCachedDays(client: ContentClient): DailyInfo[] {
   const todayInfo = readSnapshot(client, dailyInfoEndpoint)?.body;
   const archive = readPages(client, dailyArchiveEndpoint).flatMap(({ body }) => body);
-  return removeDuplicates(todayInfo ? [todayInfo, ...archive] : archive, ({ word }) => word)
-    .filter(({ word }) => word !== '')
-    .map((info) => createSearchEntry(info, info.word, [info.meaning, info.example]));
+  return todayInfo ? [todayInfo, ...archive] : archive;
 }
 
 /** Indexes what is already on the device. It sends no request. */
@@ -48,6 +53,6 @@ export function buildSearchIndex(client: ContentClient, savedStories: Story[]): 
   return {
     stories: indexStories(client, savedStories),
     events: indexEvents(client),
-    words: indexWords(client),
+    words: indexWords(readCachedDays(client)),
   };
 }

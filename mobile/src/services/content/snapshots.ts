@@ -2,6 +2,7 @@ import { HttpStatusCode, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
 
 import type { Endpoint } from '../../api/endpoints';
+import { correctClock, getCorrectedTime } from '../clock';
 import type { CacheEntry } from '../storage/responseCache';
 import type { ContentClient } from './ContentClient';
 
@@ -11,8 +12,8 @@ export interface Snapshot<Body> {
   entry: CacheEntry;
 }
 
-export function getCacheKey(endpoint: Endpoint<unknown>): string {
-  return endpoint.key.join('/');
+export function getCacheKey({ key }: { key: readonly unknown[] }): string {
+  return key.join('/');
 }
 
 export function sortNewestFirst<Body>(snapshots: (Snapshot<Body> | undefined)[]): Snapshot<Body>[] {
@@ -36,12 +37,17 @@ export function readCachedSnapshot<Body>(
   return result.success ? { body: result.output, entry } : undefined;
 }
 
+function readContent({ data, headers }: AxiosResponse): Pick<CacheEntry, 'json' | 'etag'> {
+  const etag: unknown = headers.etag;
+  return { json: JSON.stringify(data), etag: typeof etag === 'string' ? etag : null };
+}
+
 function readTimestamps({
   headers,
 }: AxiosResponse): Pick<CacheEntry, 'fetchedAt' | 'dataUpdatedAt'> {
   const dataUpdatedAtMs = Date.parse(String(headers['x-data-updated-at']));
   return {
-    fetchedAt: new Date().toISOString(),
+    fetchedAt: getCorrectedTime().toISOString(),
     dataUpdatedAt: Number.isNaN(dataUpdatedAtMs) ? null : new Date(dataUpdatedAtMs).toISOString(),
   };
 }
@@ -55,6 +61,7 @@ export async function fetchSnapshot<Body>(
   endpoint: Endpoint<Body>,
   previous: Snapshot<Body> | undefined,
 ): Promise<Snapshot<Body>> {
+  const sentAt = getCorrectedTime();
   const response = await endpoint.send({
     apiClient,
     headers: { 'If-None-Match': previous?.entry.etag },
@@ -62,18 +69,10 @@ export async function fetchSnapshot<Body>(
       status === HttpStatusCode.Ok || status === HttpStatusCode.NotModified,
   });
 
-  if (previous && response.status === HttpStatusCode.NotModified) {
-    return { body: previous.body, entry: { ...previous.entry, ...readTimestamps(response) } };
-  }
+  const isUnchanged = previous !== undefined && response.status === HttpStatusCode.NotModified;
+  const body = isUnchanged ? previous.body : v.parse(endpoint.schema, response.data);
+  correctClock(new Date(String(response.headers.date)), sentAt);
 
-  const etag: unknown = response.headers.etag;
-  return {
-    body: v.parse(endpoint.schema, response.data),
-    entry: {
-      key: getCacheKey(endpoint),
-      json: JSON.stringify(response.data),
-      etag: typeof etag === 'string' ? etag : null,
-      ...readTimestamps(response),
-    },
-  };
+  const content = isUnchanged ? previous.entry : readContent(response);
+  return { body, entry: { ...content, ...readTimestamps(response), key: getCacheKey(endpoint) } };
 }
