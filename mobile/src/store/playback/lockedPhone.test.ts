@@ -70,11 +70,15 @@ test('Play on the lock screen rejoins the live stream', async () => {
 });
 
 test('a failing stream is retried three times', async () => {
-  for (let attempt = 0; attempt < 4; attempt++) {
+  for (let attempt = 0; attempt < 3; attempt++) {
     videoPlayer.setNativeState('error', false);
+    // The silence that plays between attempts must not count as a success.
+    await advanceLockedSeconds(1);
     videoPlayer.setNativeState('readyToPlay', true);
-    await advanceLockedSeconds(5);
+    await advanceLockedSeconds(4);
   }
+  videoPlayer.setNativeState('error', false);
+  await advanceLockedSeconds(30);
 
   expect([countStreamConnections(), usePlaybackStore.getState().status]).toEqual([4, 'failed']);
 });

@@ -24,17 +24,16 @@ const { getState, setState } = usePlaybackStore;
 
 function handleDrop(player: AudioPlayer): void {
   const { item, status, retryCount } = getState();
-  disconnectPlayer(player);
-  if (!item || !isActiveStatus(status)) {
-    return;
-  }
-  if (retryCount < MAX_RETRY_COUNT) {
+  const isActive = item !== null && isActiveStatus(status);
+
+  if (isActive && retryCount < MAX_RETRY_COUNT) {
     setState({ status: 'reconnecting', deadlineMs: Date.now() + RETRY_DELAY_MS });
-  } else {
+  } else if (isActive) {
     pausePlayback(player);
     setState({ status: 'failed' });
     showToast({ message: i18n.t(`radio:failure.${item.type}`) });
   }
+  disconnectPlayer(player);
 }
 
 function handleTick(player: AudioPlayer): void {
