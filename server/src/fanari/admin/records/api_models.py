@@ -1,6 +1,6 @@
 """Derives each record type's request and response models from its one schema."""
 
-from typing import Annotated, Any
+from typing import Annotated, Any, TypeAlias
 
 from pydantic import Field, create_model
 from pydantic.alias_generators import to_camel
@@ -14,13 +14,13 @@ from fanari.content.record import Record
 from fanari.core.schemas import ApiModel
 from fanari.ingest.formats.parsing import MEDIA_FIELDS
 
+RemovedField: TypeAlias = Annotated[SkipJsonSchema[Any], Field(default=None, exclude=True)]
+
 
 def build_draft_model(schema: type[Record]) -> type[Record]:
     # A subclass keeps the schema's validators, and these overrides remove fields from it.
     removed_fields: dict[str, Any] = {
-        name: Annotated[SkipJsonSchema[Any], Field(default=None, exclude=True)]
-        for name in schema.model_fields
-        if name in ASSIGNED_FIELDS
+        name: RemovedField for name in schema.model_fields if name in ASSIGNED_FIELDS
     }
     return create_model(f"{schema.__name__}Draft", __base__=schema, **removed_fields)
 
