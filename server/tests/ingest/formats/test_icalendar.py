@@ -70,6 +70,12 @@ def test_two_occurrences_on_one_day_have_different_ids():
     assert sorted(get_start_times(batch)) == ["e1.20270703T2100", "e1.20270703T2300"]
 
 
+def test_occurrence_keeps_its_id_when_the_other_of_its_day_is_dropped():
+    event = build_vevent("RRULE:FREQ=DAILY;BYHOUR=18,20;COUNT=2", "EXDATE:20270703T180000Z")
+
+    assert get_start_times(parse_events(event)) == {"e1.20270703T2300": "07-03 20:00"}
+
+
 def test_moved_occurrence_keeps_its_id():
     override = build_vevent("RECURRENCE-ID:20270710T180000Z", start="DTSTART:20270712T170000Z")
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 import recurring_ical_events
-from icalendar import Calendar, Component
+from icalendar import Calendar, Component, vRecur
 
 from fanari.core.island import ISLAND_TIME_ZONE
 from fanari.ingest.batch import ALL_TIME
@@ -40,25 +40,31 @@ def expand_series(series_id: str, components: list[Component], start: datetime) 
     if not any(name in component for component in components for name in RECURRENCE_PROPERTIES):
         return [Occurrence(series_id, None, item) for item in query.between(start, ALL_TIME.end)]
     instances = query.between(start, start + RECURRENCE_HORIZON)
+    keys = build_occurrence_keys(components, instances)
     return [
         Occurrence(derive_occurrence_id(series_id, key), series_id, instance)
-        for key, instance in zip(build_occurrence_keys(instances), instances, strict=True)
+        for key, instance in zip(keys, instances, strict=True)
     ]
 
 
-def build_occurrence_keys(instances: list[Component]) -> list[str]:
+def build_occurrence_keys(components: list[Component], instances: list[Component]) -> list[str]:
     """Key each instance by the day it was first planned for, which a new time does not change."""
     planned_times = [
         convert_to_instant(get_time(instance, "RECURRENCE-ID")).astimezone(ISLAND_TIME_ZONE)
         for instance in instances
     ]
     counts_by_date = Counter(planned_time.date() for planned_time in planned_times)
-    return [
-        planned_time.strftime(
-            "%Y%m%d" if counts_by_date[planned_time.date()] == 1 else "%Y%m%dT%H%M"
-        )
-        for planned_time in planned_times
-    ]
+    rules = [rule for component in components for rule in get_values(component, "RRULE")]
+    repeats_within_day = any(count_times_per_day(rule) > 1 for rule in rules)
+    keys = []
+    for planned_time in planned_times:
+        shares_day = repeats_within_day or counts_by_date[planned_time.date()] > 1
+        keys.append(planned_time.strftime("%Y%m%dT%H%M" if shares_day else "%Y%m%d"))
+    return keys
+
+
+def count_times_per_day(rule: vRecur) -> int:
+    return math.prod(len(rule.get(part, [0])) for part in ("BYHOUR", "BYMINUTE", "BYSECOND"))
 
 
 def validate_start(component: Component) -> None:
@@ -72,11 +78,8 @@ def validate_start(component: Component) -> None:
 def validate_rules(component: Component) -> None:
     """Refuse the rules whose expansion would not finish in reasonable time."""
     for rule in get_values(component, "RRULE"):
-        times_per_day = math.prod(
-            len(rule.get(part, [0])) for part in ("BYHOUR", "BYMINUTE", "BYSECOND")
-        )
         is_too_frequent = {"SECONDLY", "MINUTELY"} & set(rule.get("FREQ", []))
-        if is_too_frequent or times_per_day > MAX_OCCURRENCES_PER_DAY:
+        if is_too_frequent or count_times_per_day(rule) > MAX_OCCURRENCES_PER_DAY:
             raise ValueError(f"RRULE exceeds max_occurrences_per_day={MAX_OCCURRENCES_PER_DAY}")
         if min(rule.get("INTERVAL", [1])) < 1:
             raise ValueError("RRULE has an INTERVAL below 1")
