@@ -12,6 +12,7 @@ from fanari.content.flights.schemas import Flight
 from fanari.content.podcasts.schemas import PodcastEpisode
 from fanari.content.quakes.schemas import Quake
 from fanari.content.radio.schemas import NowPlaying, RadioShow, RadioStation
+from fanari.content.record import Record
 from fanari.content.vessels.schemas import CruiseCall, Yacht
 from fanari.content.weather.schemas import Weather
 from fanari.core.database import open_session
@@ -23,17 +24,17 @@ TODAY = date(2027, 6, 29)
 MODELS_BY_SCHEMA = {content.schema: content.model for content in CONTENT_TYPES.values()}
 
 
-def build_row_values(record):
+def build_row_values(record: Record) -> dict[str, object]:
     return record.model_dump() | {"id": record.get_row_id(), "content_hash": ""}
 
 
-def insert_records(*records, **column_values):
+def insert_records(*records: Record, **column_values: object) -> None:
     with open_session() as session:
         for record in records:
             session.add(MODELS_BY_SCHEMA[type(record)](**build_row_values(record) | column_values))
 
 
-def build_article(**overrides):
+def build_article(**overrides: object) -> Article:
     defaults = {
         "id": "a1",
         "title": "Waterfront reopens",
@@ -45,10 +46,10 @@ def build_article(**overrides):
         "priority": 0,
         "url": "https://news.example.com/waterfront",
     }
-    return Article(**defaults | overrides)
+    return Article.model_validate(defaults | overrides)
 
 
-def build_flight(**overrides):
+def build_flight(**overrides: object) -> Flight:
     defaults = {
         "id": "f1",
         "flight_no": "XY204",
@@ -58,10 +59,10 @@ def build_flight(**overrides):
         "status": "scheduled",
         "is_private_jet": False,
     }
-    return Flight(**defaults | overrides)
+    return Flight.model_validate(defaults | overrides)
 
 
-def build_quake(**overrides):
+def build_quake(**overrides: object) -> Quake:
     defaults = {
         "id": "q1",
         "magnitude": 3.4,
@@ -71,10 +72,10 @@ def build_quake(**overrides):
         "place": "South-west of Lixouri",
         "occurred_at": NOW,
     }
-    return Quake(**defaults | overrides)
+    return Quake.model_validate(defaults | overrides)
 
 
-def build_yacht(**overrides):
+def build_yacht(**overrides: object) -> Yacht:
     defaults = {
         "id": "y1",
         "name": "Halcyon Blue",
@@ -83,10 +84,10 @@ def build_yacht(**overrides):
         "area": "Fiskardo",
         "seen_at": NOW,
     }
-    return Yacht(**defaults | overrides)
+    return Yacht.model_validate(defaults | overrides)
 
 
-def build_cruise_call(**overrides):
+def build_cruise_call(**overrides: object) -> CruiseCall:
     defaults = {
         "id": "c1",
         "ship": "Ionian Aurora",
@@ -95,10 +96,10 @@ def build_cruise_call(**overrides):
         "arrive_at": NOW + timedelta(hours=3),
         "depart_at": NOW + timedelta(hours=12),
     }
-    return CruiseCall(**defaults | overrides)
+    return CruiseCall.model_validate(defaults | overrides)
 
 
-def build_event(**overrides):
+def build_event(**overrides: object) -> Event:
     defaults = {
         "id": "e1",
         "title": "The Birds",
@@ -108,15 +109,15 @@ def build_event(**overrides):
         "description": "A comedy.",
         "created_at": NOW,
     }
-    return Event(**defaults | overrides)
+    return Event.model_validate(defaults | overrides)
 
 
-def build_beach(**overrides):
+def build_beach(**overrides: object) -> Beach:
     defaults = {"id": "myrtos", "name": "Myrtos", "area": "Pylaros"}
-    return Beach(**defaults | overrides)
+    return Beach.model_validate(defaults | overrides)
 
 
-def build_beach_rank(**overrides):
+def build_beach_rank(**overrides: object) -> BeachRank:
     defaults = {
         "date": TODAY,
         "rank": 1,
@@ -125,25 +126,25 @@ def build_beach_rank(**overrides):
         "area": "Pylaros",
         "reason": "Calm water",
     }
-    return BeachRank(**defaults | overrides)
+    return BeachRank.model_validate(defaults | overrides)
 
 
-def build_camera(**overrides):
+def build_camera(**overrides: object) -> Camera:
     defaults = {
         "id": "port",
         "name": "Argostoli port",
         "stream_url": "https://cameras.example.com/port.m3u8",
         "online": True,
     }
-    return Camera(**defaults | overrides)
+    return Camera.model_validate(defaults | overrides)
 
 
-def build_radio_station(**overrides):
+def build_radio_station(**overrides: object) -> RadioStation:
     defaults = {"name": "Fanari Radio", "stream_url": "https://radio.example.com/live"}
-    return RadioStation(**defaults | overrides)
+    return RadioStation.model_validate(defaults | overrides)
 
 
-def build_radio_show(**overrides):
+def build_radio_show(**overrides: object) -> RadioShow:
     defaults = {
         "id": "s1",
         "title": "First Light",
@@ -152,15 +153,15 @@ def build_radio_show(**overrides):
         "start": "07:00",
         "end": "09:00",
     }
-    return RadioShow(**defaults | overrides)
+    return RadioShow.model_validate(defaults | overrides)
 
 
-def build_now_playing(**overrides):
+def build_now_playing(**overrides: object) -> NowPlaying:
     defaults = {"title": "Harbour Waltz", "updated_at": NOW}
-    return NowPlaying(**defaults | overrides)
+    return NowPlaying.model_validate(defaults | overrides)
 
 
-def build_podcast_episode(**overrides):
+def build_podcast_episode(**overrides: object) -> PodcastEpisode:
     defaults = {
         "id": "p1",
         "show_title": "Island Voices",
@@ -168,10 +169,10 @@ def build_podcast_episode(**overrides):
         "audio_url": "https://radio.example.com/1953.mp3",
         "published_at": NOW,
     }
-    return PodcastEpisode(**defaults | overrides)
+    return PodcastEpisode.model_validate(defaults | overrides)
 
 
-def build_daily_info(**overrides):
+def build_daily_info(**overrides: object) -> DailyInfo:
     defaults = {
         "date": TODAY,
         "name_days": ["Petros"],
@@ -179,9 +180,9 @@ def build_daily_info(**overrides):
         "meaning": "in vain",
         "example": "Πήγε αμόντε.",
     }
-    return DailyInfo(**defaults | overrides)
+    return DailyInfo.model_validate(defaults | overrides)
 
 
-def build_weather(**overrides):
+def build_weather(**overrides: object) -> Weather:
     defaults = {"date": TODAY, "temp_c": 29, "icon": "clear", "wind_bft": 4, "forecast": []}
-    return Weather(**defaults | overrides)
+    return Weather.model_validate(defaults | overrides)
