@@ -16,7 +16,9 @@ export async function openPath(page: Page, path: string): Promise<void> {
 }
 
 export async function waitForMedia(page: Page): Promise<void> {
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })),
+  );
   // A lazy image that is hidden or below the viewport never loads.
   await page.waitForFunction(
     () =>

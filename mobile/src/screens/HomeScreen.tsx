@@ -1,6 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { NextArrivalTile } from '../components/flights/NextArrivalTile';
 import { Explore } from '../components/home/Explore';
@@ -17,13 +15,11 @@ import { useRefreshScreen } from '../hooks/useRefreshScreen';
 
 /** Each block loads its own resource, so one failed request leaves the others intact. */
 export function HomeScreen(): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
   const refreshScreen = useRefreshScreen();
-  useScrollToTop(scrollViewRef);
 
   return (
     <Screen>
-      <ScreenScrollView ref={scrollViewRef} testID="home-content" onRefresh={refreshScreen}>
+      <ScreenScrollView testID="home-content" onRefresh={refreshScreen}>
         <HomeHeader />
         <HomeOfflineBanner />
         <TodayStrip />

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { useAlertPreferencesStore } from '../store/alertPreferencesStore';
 import { buildQuake } from '../testing/builders';
 import { createFakeApi } from '../testing/fakeApi';
 import { renderApp } from '../testing/render';
@@ -60,4 +61,12 @@ test('a link to a withdrawn earthquake explains its absence', async () => {
   await renderQuake('withdrawn');
 
   expect(await screen.findByText('This earthquake is no longer listed')).toBeOnTheScreen();
+});
+
+test('earthquake alerts can be turned on from the detail', async () => {
+  await renderQuake('q46');
+
+  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Alert me next time' }));
+
+  expect(useAlertPreferencesStore.getState().quakes).toBe(true);
 });

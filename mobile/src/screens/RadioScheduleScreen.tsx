@@ -5,6 +5,7 @@ import { QueryState } from '../components/query/QueryState';
 import { DaySchedule } from '../components/radio/DaySchedule';
 import { ScheduleSkeleton } from '../components/radio/ScheduleSkeleton';
 import { ChipRow } from '../components/ui/ChipRow';
+import { IslandTimeNote } from '../components/ui/IslandTimeNote';
 import { Screen } from '../components/ui/Screen';
 import { ScreenScrollView } from '../components/ui/ScreenScrollView';
 import { SectionLabel } from '../components/ui/SectionLabel';
@@ -52,6 +53,7 @@ export function RadioScheduleScreen(): ReactElement {
             />
             <ScreenScrollView key={date} onRefresh={schedule.refresh}>
               <SectionLabel>{formatDate(date, 'full')}</SectionLabel>
+              <IslandTimeNote className="-mt-1" />
               <DaySchedule shows={shows} date={date} />
             </ScreenScrollView>
           </>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import type { Tone } from '../../theme/tones';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { IconCircle } from '../ui/IconCircle';
+import { useIsNarrow } from '../ui/useIsNarrow';
 import { FlightOperator } from './FlightOperator';
 
 const STATUS_TONES: Record<FlightStatus, Tone> = {
@@ -30,6 +32,7 @@ interface FlightRowProps {
 export function FlightRow({ flight, listDate }: FlightRowProps): ReactElement {
   const { t } = useTranslation('live');
   const { formatDate, formatTime } = useFormatter();
+  const isNarrow = useIsNarrow();
   const arrivalMs = getArrivalMs(flight);
   const scheduledTime = formatTime(flight.scheduledAt);
 
@@ -56,8 +59,13 @@ export function FlightRow({ flight, listDate }: FlightRowProps): ReactElement {
           </AppText>
         )}
       </View>
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
-        <View className="max-w-full">
+      <View
+        className={clsx(
+          'flex-1 gap-1.5',
+          isNarrow ? 'items-start' : 'flex-row items-center justify-between',
+        )}
+      >
+        <View className="max-w-full shrink">
           <View className="flex-row items-center gap-1.5">
             <AppText variant="cardTitle" className="shrink">
               {flight.origin}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { Card } from '../ui/Card';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
 
@@ -12,7 +14,13 @@ export function EpisodeListSkeleton(): ReactElement {
       <Skeleton className="h-6 w-48 self-center rounded-full" />
       <Skeleton className="mb-2 h-3.5 w-24 self-center rounded-full" />
       {Array.from({ length: CARD_COUNT }, (_, index) => (
-        <Skeleton key={index} className="h-[76px] rounded-2xl" />
+        <Card key={index} radius="list" className="flex-row items-center gap-3 p-4">
+          <View className="flex-1 gap-2.5">
+            <Skeleton className="h-4 w-11/12 rounded-full" />
+            <Skeleton className="h-3 w-2/5 rounded-full" />
+          </View>
+          <Skeleton className="h-11 w-11 rounded-full" />
+        </Card>
       ))}
     </SkeletonGroup>
   );

@@ -1,7 +1,5 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
 import { usePodcasts } from '../../hooks/usePodcasts';
 import { QueryState } from '../query/QueryState';
@@ -12,8 +10,6 @@ import { PodcastListSkeleton } from './PodcastListSkeleton';
 export function PodcastsPanel(): ReactElement {
   const { t } = useTranslation('radio');
   const podcasts = usePodcasts();
-  const scrollViewRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollViewRef);
 
   return (
     <QueryState
@@ -27,7 +23,7 @@ export function PodcastsPanel(): ReactElement {
       }}
     >
       {(data) => (
-        <ScreenScrollView ref={scrollViewRef} onRefresh={podcasts.refresh}>
+        <ScreenScrollView onRefresh={podcasts.refresh}>
           {data.map((podcast) => (
             <PodcastCard key={podcast.id} podcast={podcast} />
           ))}

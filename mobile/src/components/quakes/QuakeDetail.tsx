@@ -8,6 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { IslandMap } from '../map/IslandMap';
 import { Card } from '../ui/Card';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
+import { QuakeAlertSwitch } from './QuakeAlertSwitch';
 import { QuakeFacts } from './QuakeFacts';
 import { buildQuakePins } from './quakePins';
 import { SafetyLink } from './SafetyLink';
@@ -38,6 +39,7 @@ export function QuakeDetail({ quake }: { quake: Quake }): ReactElement {
       <QuakeFacts quake={quake} />
       <SafetyLink />
       <TellFamilyButton tone={isStrong ? 'primarySolid' : 'primary'} />
+      <QuakeAlertSwitch />
     </ScreenScrollView>
   );
 }

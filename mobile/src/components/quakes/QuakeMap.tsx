@@ -8,6 +8,7 @@ import { calculateBounds } from '../../domain/geography';
 import { useFormatter } from '../../hooks/useFormatter';
 import { IslandMap } from '../map/IslandMap';
 import { Card } from '../ui/Card';
+import { useIsNarrow } from '../ui/useIsNarrow';
 import { buildQuakePins } from './quakePins';
 
 const OVERVIEW_ZOOM = 8.5;
@@ -21,6 +22,7 @@ export function QuakeMap({ quakes, onTouchChange }: QuakeMapProps): ReactElement
   const { t } = useTranslation('live');
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrow();
   const pins = useMemo(() => buildQuakePins(quakes, formatter), [quakes, formatter]);
   const focus = useMemo(() => calculateBounds([ISLAND.mainTown, ...quakes]), [quakes]);
 
@@ -28,7 +30,7 @@ export function QuakeMap({ quakes, onTouchChange }: QuakeMapProps): ReactElement
     <Card>
       <IslandMap
         aria-label={t('quakes.mapLabel')}
-        className="h-60"
+        className={isNarrow ? 'h-44' : 'h-60'}
         pins={pins}
         focus={focus}
         maxFocusZoom={OVERVIEW_ZOOM}

@@ -1,7 +1,6 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
 import { useIslandDate } from '../../hooks/useClock';
 import { useRadioSchedule, useRadioStation } from '../../hooks/useRadio';
@@ -9,6 +8,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefreshScreen } from '../../hooks/useRefreshScreen';
 import { OfflineBanner } from '../query/OfflineBanner';
 import { QueryState } from '../query/QueryState';
+import { IslandTimeNote } from '../ui/IslandTimeNote';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
@@ -25,13 +25,11 @@ export function LiveRadioPanel(): ReactElement {
   const today = useIslandDate();
   const isOnline = useIsOnline();
   const refreshScreen = useRefreshScreen();
-  const scrollViewRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollViewRef);
 
   return (
     <>
       <OfflineBanner resources={[station, schedule]} />
-      <ScreenScrollView ref={scrollViewRef} onRefresh={refreshScreen}>
+      <ScreenScrollView onRefresh={refreshScreen}>
         <QueryState
           variant="block"
           resource={station}
@@ -67,7 +65,12 @@ export function LiveRadioPanel(): ReactElement {
             message: t('schedule.empty.message'),
           }}
         >
-          {(shows) => <DaySchedule startsCollapsed shows={shows} date={today} />}
+          {(shows) => (
+            <>
+              <IslandTimeNote className="-mt-2" />
+              <DaySchedule startsCollapsed shows={shows} date={today} />
+            </>
+          )}
         </QueryState>
       </ScreenScrollView>
     </>

@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextButton } from './TextButton';
 import type { Action } from './types';
+import { useIsNarrow } from './useIsNarrow';
 
 interface BannerProps {
   icon: IconName;
@@ -32,7 +33,9 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONES[tone];
+  const isNarrow = useIsNarrow();
   // An action shares its row with the title.
+  const hasSpaceForIcon = !action || !isNarrow;
   const scaleProps = action && { maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE };
 
   return (
@@ -42,7 +45,7 @@ export function Banner({
       style={{ backgroundColor: colors[fill] }}
     >
       <View className={clsx('flex-row gap-2.5', message ? 'items-start' : 'min-h-11 items-center')}>
-        <Icon name={icon} size={20} color={content} />
+        {hasSpaceForIcon && <Icon name={icon} size={20} color={content} />}
         <View className={clsx('flex-1', !message && 'py-2')}>
           <AppText
             variant={message ? 'smallTitle' : 'caption'}

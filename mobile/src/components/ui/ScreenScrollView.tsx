@@ -1,11 +1,11 @@
-import type { ReactElement, Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { useContentPadding } from './useContentPadding';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenScrollViewProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -13,11 +13,14 @@ export function ScreenScrollView({
   onRefresh,
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       contentContainerStyle={{ ...contentPadding, gap: 12 }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

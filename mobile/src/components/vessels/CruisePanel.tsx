@@ -21,7 +21,7 @@ export function CruisePanel({ selectedDate, onDateChange }: CruiseDateProps): Re
       />
       <QueryState
         resource={resource}
-        showsOfflineBanner={false}
+        variant="block"
         skeleton={<VesselsSkeleton />}
         errorTitle={t('cruise.loadFailed')}
         empty={{

@@ -1,7 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Yacht } from '../../api/generated/models';
 import { filterRecentYachts } from '../../domain/yachts';
 import { useNow } from '../../hooks/useClock';
 import { useYachts } from '../../hooks/useVessels';
@@ -15,6 +17,8 @@ import { YachtCard } from './YachtCard';
 export function YachtsPanel(): ReactElement {
   const { t } = useTranslation('live');
   const resource = useYachts();
+  const listRef = useRef<FlashListRef<Yacht>>(null);
+  useScrollToTop(listRef);
   const now = useNow();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(resource.refresh);
@@ -33,6 +37,7 @@ export function YachtsPanel(): ReactElement {
     >
       {(yachts) => (
         <FlashList
+          ref={listRef}
           data={yachts}
           keyExtractor={(yacht) => yacht.id}
           renderItem={({ item }) => <YachtCard yacht={item} now={now} />}

@@ -13,7 +13,7 @@ export const radio: Translation<typeof english> = {
     buffering: 'Σύνδεση…',
     reconnecting: 'Επανασύνδεση…',
     failed: 'Ο ήχος διακόπηκε',
-    offline: 'Χρειάζεται σύνδεση',
+    offline: 'Χωρίς σύνδεση',
   },
   failure: {
     radio: 'Χάθηκε η σύνδεση με τον σταθμό. Πατήστε αναπαραγωγή για να δοκιμάσετε ξανά.',

@@ -12,6 +12,6 @@ export const time: Translation<typeof english> = {
   hours_one: '{{count}} ώρα',
   hours_other: '{{count}} ώρες',
   ago: 'πριν {{duration}}',
-  islandTimeNote: 'Σε τοπική ώρα νησιού, τώρα {{time}}',
+  islandTimeNote: 'Όλα σε ώρα νησιού (τώρα {{time}})',
   onIsland: '{{time}} στο νησί',
 };

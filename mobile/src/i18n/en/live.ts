@@ -60,6 +60,7 @@ export const live = {
     noMatches: 'No earthquakes match these filters',
     staleTitle: 'This list is out of date',
     staleMessage: 'There may have been earthquakes since it was last updated.',
+    alertMe: 'Alert me next time',
     showAll: 'Show all from the last 30 days',
     noneRecent: 'No earthquakes in the last 30 days',
     loadFailed: 'Earthquakes didn’t load',

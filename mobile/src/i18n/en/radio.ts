@@ -18,7 +18,7 @@ export const radio = {
   },
   offlineMessage: 'Connect to the internet to listen.',
   station: {
-    loadFailed: 'Couldn’t load the station',
+    loadFailed: 'The station didn’t load',
     unavailable: 'Not available right now',
     empty: { title: 'No live stream yet', message: 'You can still listen to our podcasts.' },
   },
@@ -29,20 +29,20 @@ export const radio = {
     earlier: 'Earlier today',
     dayLabel: 'Day',
     onAir: 'On air',
-    loadFailed: 'Couldn’t load the schedule',
-    empty: { title: 'No schedule yet', message: 'Shows appear here once they are announced.' },
+    loadFailed: 'The schedule didn’t load',
+    empty: { title: 'No schedule yet', message: 'Shows appear here as soon as they’re announced.' },
     emptyDay: { title: 'No shows on this day', message: 'Have a look at the rest of the week.' },
   },
   podcasts: {
     episodeCount_one: '{{count}} episode',
     episodeCount_other: '{{count}} episodes',
-    loadFailed: 'Couldn’t load the podcasts',
+    loadFailed: 'Podcasts didn’t load',
     empty: { title: 'No podcasts yet', message: 'The station’s shows will appear here.' },
   },
   episodes: {
     played: 'Played',
     timeLeft: '{{duration}} left',
-    loadFailed: 'Couldn’t load the episodes',
+    loadFailed: 'Episodes didn’t load',
     empty: { title: 'No episodes yet', message: 'New episodes will appear here.' },
   },
   player: {
