@@ -1,11 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runAutolinking } from './nativeProjects';
-
-interface AndroidManifest {
-  'uses-permission': { $: { 'android:name': string; 'tools:node'?: string } }[];
-}
+import { runAutolinking, type AndroidManifest } from './nativeProjects';
 
 interface AndroidLibrary {
   sourceDir: string;

@@ -7,7 +7,17 @@ import { execa } from 'execa';
 
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 
-export type Project = 'mobile' | 'dev/app';
+type Project = 'mobile' | 'dev/app';
+
+export interface AndroidManifest {
+  'uses-permission': { $: { 'android:name': string; 'tools:node'?: string } }[];
+  application: Record<string, unknown>[];
+}
+
+interface NativeConfig {
+  ios: Record<'infoPlist' | 'entitlements', Record<string, unknown>>;
+  android: { manifest: { manifest: AndroidManifest } };
+}
 
 const PREBUILD_INPUTS = ['app.config.ts', 'app.json', 'assets', 'package.json', 'plugins'];
 
@@ -35,12 +45,10 @@ async function readCommandJson(project: Project, command: string[]) {
 }
 
 /** Runs the config plugins as `expo prebuild` does, but in memory. */
-async function generateNativeConfig(project: Project) {
+async function generateNativeConfig(project: Project): Promise<NativeConfig> {
   const config = await readCommandJson(project, ['expo', 'config', '--type', 'introspect']);
   return config._internal.modResults;
 }
-
-type NativeConfig = Awaited<ReturnType<typeof generateNativeConfig>>;
 
 /** `resolve` lists the Expo modules that a build links, and `react-native-config` the others. */
 export function runAutolinking(

@@ -8,7 +8,12 @@ import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 export function setUpNativeStyles(): void {
   const css = execFileSync(
     process.execPath,
-    [require.resolve('tailwindcss/lib/cli'), '--input', 'src/theme/global.css'],
+    [
+      require.resolve('tailwindcss/lib/cli'),
+      '--no-autoprefixer',
+      '--input',
+      'src/theme/global.css',
+    ],
     {
       cwd: path.join(__dirname, '../..'),
       env: { ...process.env, NATIVEWIND_OS: Platform.OS },
