@@ -46,10 +46,11 @@ function listDependencyDirectories(packageDirectory: string): string[] {
   return names.map((name) => findPackageDirectory(name, packageDirectory));
 }
 
+/** Lists the direct dependencies first, then theirs. */
 function listPackageDirectories(): string[] {
   const directories = new Set([
-    ...listDependencyDirectories(APP_DIRECTORY),
     ...MAP_PACKAGE_NAMES.map((name) => findPackageDirectory(name, APP_DIRECTORY)),
+    ...listDependencyDirectories(APP_DIRECTORY),
   ]);
   // A set's iterator also visits the entries that are added during the loop.
   for (const directory of directories) {
@@ -82,9 +83,7 @@ function renderNotice({ title, text }: Notice): string {
 const textNotices = readdirSync(TEXT_DIRECTORY)
   .filter((fileName) => fileName.endsWith('.txt'))
   .map(readTextNotice);
-const packageNotices = listPackageDirectories()
-  .map(readPackageNotice)
-  .sort((first, second) => first.title.localeCompare(second.title));
+const packageNotices = listPackageDirectories().map(readPackageNotice);
 
 // Several installed versions of one package usually have the same notice.
 const sections = new Set([...textNotices, ...packageNotices].map(renderNotice));
