@@ -9,6 +9,7 @@ test('a drag on the map cannot start a refresh', async () => {
   await renderWithProviders(
     <QuakeList
       quakes={[]}
+      isStale={false}
       filter={DEFAULT_QUAKE_FILTER}
       onFilterChange={jest.fn()}
       onRefresh={jest.fn()}

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import type { Quake } from '../../api/generated/models';
 import { filterQuakes, WIDEST_QUAKE_FILTER } from '../../domain/quakes';
 import { useNow } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useStableArray } from '../../hooks/useStableArray';
 import { BlockState } from '../query/BlockState';
 import { Banner } from '../ui/Banner';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -36,11 +37,16 @@ export function QuakeList({
   const navigation = useNavigation();
   const now = useNow();
   const contentPadding = useContentPadding();
+  const listRef = useRef<FlashListRef<Quake>>(null);
+  useScrollToTop(listRef);
   const [isMapTouched, setIsMapTouched] = useState(false);
   // Android's refresh control takes over a downward drag even while scrolling is disabled.
   const refreshControl = useRefreshControl(onRefresh, { isEnabled: !isMapTouched });
 
-  const matches = useMemo(() => filterQuakes(quakes, filter, now), [quakes, filter, now]);
+  // A new array each minute would rebuild and serialise every pin of the map.
+  const matches = useStableArray(
+    useMemo(() => filterQuakes(quakes, filter, now), [quakes, filter, now]),
+  );
   const canWidenFilter =
     matches.length === 0 && filterQuakes(quakes, WIDEST_QUAKE_FILTER, now).length > 0;
   const listTitle =
@@ -54,6 +60,7 @@ export function QuakeList({
 
   return (
     <FlashList
+      ref={listRef}
       data={matches}
       keyExtractor={(quake) => quake.id}
       renderItem={({ item, index }) => (

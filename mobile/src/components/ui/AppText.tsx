@@ -27,6 +27,8 @@ export function AppText({
 
   return (
     <Text
+      // NativeWind's wrapper resolves every new `style` in a second render, even with no class.
+      {...(textProps.className === undefined && { cssInterop: false })}
       maxFontSizeMultiplier={maxScale}
       style={[
         { ...metrics, color: colors[color], fontFamily: FONT_FAMILIES[weight ?? defaultWeight] },
