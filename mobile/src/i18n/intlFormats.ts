@@ -8,7 +8,6 @@ const DATE_STYLES = {
   dayMonthLong: { day: 'numeric', month: 'long' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   monthShort: { month: 'short' },
-  monthYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
