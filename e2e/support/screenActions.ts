@@ -49,6 +49,7 @@ export async function enterQuery(page: Page): Promise<void> {
 export async function openCategories(page: Page): Promise<void> {
   await page.getByRole('switch').click();
   await page.getByRole('button', { name: /^(Edit|Αλλαγή)$/ }).click();
+  await page.getByRole('dialog').waitFor();
 }
 
 export async function setReminder(page: Page): Promise<void> {
@@ -58,10 +59,12 @@ export async function setReminder(page: Page): Promise<void> {
 
 export async function openLanguages(page: Page): Promise<void> {
   await page.getByRole('button', { name: /Language|Γλώσσα/ }).click();
+  await page.getByRole('dialog').waitFor();
 }
 
 export async function openEraseDialog(page: Page): Promise<void> {
   await page.getByRole('button', { name: /Erase all|Διαγραφή όλων/ }).click();
+  await page.getByRole('dialog').waitFor();
 }
 
 export async function openPodcasts(page: Page): Promise<void> {

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { Writable } from 'node:stream';
 
 import type { RequestHandler } from 'express';
+import { setTimeout } from 'node:timers';
 import { z } from 'zod';
 
 export const faultSchema = z.object({

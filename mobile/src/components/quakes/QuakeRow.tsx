@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Quake } from '../../api/generated/models';
@@ -25,7 +24,6 @@ export const QuakeRow = memo(function QuakeRow({
   isFirst,
   isLast,
 }: QuakeRowProps): ReactElement {
-  const { t } = useTranslation('live');
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
   const { formatAge } = useFormatter();

@@ -24,6 +24,8 @@ export function ScreenScrollView({
       contentContainerStyle={{ ...contentPadding, gap: 12 }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      // The content may have nothing focusable, and a keyboard must still be able to scroll it.
+      tabIndex={0}
       {...scrollViewProps}
     />
   );

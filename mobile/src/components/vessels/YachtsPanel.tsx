@@ -44,6 +44,8 @@ export function YachtsPanel(): ReactElement {
           ItemSeparatorComponent={ListGap}
           contentContainerStyle={contentPadding}
           refreshControl={refreshControl}
+          // No card is focusable, so a keyboard needs the list itself in order to scroll it.
+          tabIndex={0}
         />
       )}
     </QueryState>
