@@ -31,7 +31,7 @@ def test_day_changes_at_island_midnight(client, clock):
 
 
 def test_day_without_names_or_words_is_null(client, clock):
-    clock.now = datetime(2027, 1, 3, 12, 0, tzinfo=UTC)
+    clock.now = datetime(2027, 1, 15, 12, 0, tzinfo=UTC)
 
     assert client.get("/daily").json() is None
 
