@@ -1,8 +1,8 @@
 import { EventEmitter } from 'node:events';
 import type { Writable } from 'node:stream';
+import { setTimeout } from 'node:timers';
 
 import type { RequestHandler } from 'express';
-import { setTimeout } from 'node:timers';
 import { z } from 'zod';
 
 export const faultSchema = z.object({
