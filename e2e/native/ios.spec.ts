@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { runAutolinking, test } from '../support/nativeProjects';
+import { test } from '../support/nativeProjects';
 
 const PRIVACY_MANIFEST_PATH = 'ios/Fanari/PrivacyInfo.xcprivacy';
 
@@ -80,10 +80,6 @@ test('the privacy manifest declares the restricted APIs that the libraries call'
   ]);
 });
 
-test('the build links the backup exclusion', async () => {
-  const { modules } = await runAutolinking('mobile', 'resolve', 'apple');
-
-  expect(modules).toContainEqual(
-    expect.objectContaining({ appDelegateSubscribers: ['BackupExclusionSubscriber'] }),
-  );
+test('AsyncStorage keeps its default of staying out of backups', ({ releaseConfig }) => {
+  expect(releaseConfig.ios.infoPlist).not.toHaveProperty('RCTAsyncStorageExcludeFromBackup');
 });
