@@ -35,6 +35,11 @@ export async function waitForMedia(page: Page): Promise<void> {
   }
 }
 
+/** The frame is mounted only once its HTML asset has been read. */
+export async function waitForEmbeddedPage(page: Page): Promise<void> {
+  await page.locator('iframe').waitFor();
+}
+
 export async function saveArticles(page: Page): Promise<void> {
   const saveButtons = page.getByRole('button', { name: /^(Save article|Αποθήκευση άρθρου)/ });
   await saveButtons.nth(1).click();

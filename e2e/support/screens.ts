@@ -75,7 +75,14 @@ const SCREENS_BY_ROUTE: Record<RouteName, AppScreen[]> = {
     { name: 'erase', path: '/settings', states: ['loaded'], interact: actions.openEraseDialog },
   ],
   Credits: [{ name: 'credits', path: '/credits', states: ['loaded'] }],
-  Notices: [{ name: 'notices', path: '/notices', states: ['loaded'] }],
+  Notices: [
+    {
+      name: 'notices',
+      path: '/notices',
+      states: ['loaded'],
+      interact: actions.waitForEmbeddedPage,
+    },
+  ],
   NotFound: [{ name: 'not-found', path: '/unknown', states: ['loaded'] }],
   Radio: [
     { name: 'radio', path: '/radio' },

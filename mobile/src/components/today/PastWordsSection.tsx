@@ -34,7 +34,7 @@ export function PastWordsSection({ resource }: { resource: Resource<DailyInfo[]>
         <AppText variant="caption" color="secondary" numberOfLines={2} className="shrink grow">
           {meaning}
         </AppText>
-        <AppText variant="caption" color="secondary">
+        <AppText variant="caption" color="secondary" className="shrink-0">
           {formatDate(date, 'dayMonth')}
         </AppText>
       </Pressable>

@@ -5,7 +5,7 @@ export const network: Translation<typeof english> = {
   offline: 'Εκτός σύνδεσης – ενημέρωση {{time}}',
   retrying: 'Σύνδεση…',
   updated: 'Ενημέρωση {{time}}',
-  stale: 'Παλιά δεδομένα',
+  stale: 'Παλιά στοιχεία',
   failedMessage: 'Ελέγξτε τη σύνδεσή σας και δοκιμάστε ξανά.',
   loadMoreFailed: 'Η συνέχεια δεν φορτώθηκε.',
   withdrawn: {
