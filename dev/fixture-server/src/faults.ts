@@ -1,6 +1,5 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { Writable } from 'node:stream';
-import { setTimeout } from 'node:timers';
 
 import type { RequestHandler } from 'express';
 import { z } from 'zod';
@@ -58,12 +57,7 @@ export class FaultSwitches {
 
   /** A mode change ends the delay early, so that clearing the fault takes effect at once. */
   private delayRequest(target: FaultTarget, next: () => void): void {
-    const resumeRequest = (): void => {
-      clearTimeout(timer);
-      this.modeChanges.off(target, resumeRequest);
-      next();
-    };
-    const timer = setTimeout(resumeRequest, DELAY_MS[target]).unref();
-    this.modeChanges.on(target, resumeRequest);
+    const signal = AbortSignal.timeout(DELAY_MS[target]);
+    void Promise.allSettled([once(this.modeChanges, target, { signal })]).then(() => next());
   }
 }
