@@ -30,7 +30,8 @@ export function useLiveUpdates(): void {
     );
     const unsubscribe = changeFeed.subscribe({
       onChange: (contentType) => scheduler.schedule(contentType),
-      onReconnect() {
+      // Also the first time: a change can fall between a screen's response and the connection.
+      onConnect() {
         const queries = queryClient.getQueryCache().getAll();
         const contentTypes = new Set(queries.map(({ queryKey }) => String(queryKey[0])));
         contentTypes.forEach((contentType) => scheduler.schedule(contentType));

@@ -18,11 +18,13 @@ export function useRefetchTriggers(): void {
   const today = useIslandDate();
 
   useEffect(() => {
-    focusManager.setFocused(isForeground);
-    // A suspended app misses network events, so each foreground period subscribes again.
-    return isForeground
-      ? subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline))
-      : undefined;
+    if (isForeground) {
+      // A suspended app misses network events, so each foreground period subscribes again.
+      return subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline));
+    }
+    // Only a return reports focus. At launch, that would repeat the first screen's requests.
+    focusManager.setFocused(false);
+    return () => focusManager.setFocused(true);
   }, [isForeground]);
 
   useEffect(() => {

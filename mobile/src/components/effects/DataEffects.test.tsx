@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 
@@ -39,10 +39,10 @@ describe('the visible screen is refetched', () => {
     expect(screen.getByText('Ferry strike')).toBeOnTheScreen();
   });
 
-  test('after the change feed reconnects', async () => {
+  test('after the change feed connects', async () => {
     const { changeFeed } = await openNews();
 
-    changeFeed.listener?.onReconnect();
+    changeFeed.listener?.onConnect();
     await advanceTime(4001);
 
     expect(screen.getByText('Ferry strike')).toBeOnTheScreen();
@@ -78,6 +78,17 @@ describe('the visible screen is refetched', () => {
 
     expect(await screen.findByText('Ferry strike')).toBeOnTheScreen();
   });
+});
+
+test('a launch does not count as a return to the foreground', async () => {
+  focusManager.setFocused(undefined);
+  const onFocusChange = jest.fn();
+  const unsubscribe = focusManager.subscribe(onFocusChange);
+
+  await openNews();
+
+  expect(onFocusChange).not.toHaveBeenCalled();
+  unsubscribe();
 });
 
 test('a change of another type sends no request', async () => {

@@ -1,8 +1,8 @@
 export interface ChangeFeedListener {
   /** `contentType` is a record type of the server, such as `quakes`. */
   onChange: (contentType: string) => void;
-  /** The connection is open after a failure, so changes may have been missed. */
-  onReconnect: () => void;
+  /** Called each time the connection opens. Earlier changes are not replayed. */
+  onConnect: () => void;
 }
 
 /** Announces which content changed on the server. */

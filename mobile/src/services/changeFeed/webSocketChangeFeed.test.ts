@@ -18,7 +18,7 @@ class FakeSocket {
 }
 
 function subscribeToFeed() {
-  const listener = { onChange: jest.fn(), onReconnect: jest.fn() };
+  const listener = { onChange: jest.fn(), onConnect: jest.fn() };
   const unsubscribe = createWebSocketChangeFeed('https://example.com/api/').subscribe(listener);
   return { ...listener, unsubscribe };
 }
@@ -93,14 +93,14 @@ test('an open connection resets the reconnect delay', () => {
   expect(dropConnection()).toBe(2000);
 });
 
-test('reports a reconnection but not the first connection', () => {
-  const { onReconnect } = subscribeToFeed();
+test('reports the first connection and each reconnection', () => {
+  const { onConnect } = subscribeToFeed();
   getSocket().onopen?.();
   dropConnection();
 
   getSocket().onopen?.();
 
-  expect(onReconnect).toHaveBeenCalledTimes(1);
+  expect(onConnect).toHaveBeenCalledTimes(2);
 });
 
 test('does not reconnect after unsubscribe', () => {

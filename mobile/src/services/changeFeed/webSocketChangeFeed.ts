@@ -22,10 +22,8 @@ function subscribeToSocket(url: string, listener: ChangeFeedListener): () => voi
   function openSocket(): void {
     socket = new WebSocket(url);
     socket.onopen = () => {
-      if (failureCount > 0) {
-        listener.onReconnect();
-      }
       failureCount = 0;
+      listener.onConnect();
     };
     socket.onmessage = ({ data }) => {
       const message = v.safeParse(messageSchema, data);
@@ -42,6 +40,7 @@ function subscribeToSocket(url: string, listener: ChangeFeedListener): () => voi
   openSocket();
   return () => {
     clearTimeout(reconnectTimeout);
+    socket.onopen = null;
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
