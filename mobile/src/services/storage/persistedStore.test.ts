@@ -12,6 +12,11 @@ import {
 const FORMAT = { version: 1, schema: v.object({ count: v.number() }), initialState: { count: 0 } };
 const useCounterStore = createPersistedStore({ ...FORMAT, key: 'counter' });
 const useKeptStore = createPersistedStore({ ...FORMAT, key: 'kept', isKeptOnErase: true });
+const usePositionStore = createPersistedStore({
+  ...FORMAT,
+  key: 'position',
+  isWrittenContinuously: true,
+});
 
 test('a change is written with its version', async () => {
   useCounterStore.setState({ count: 3 });
@@ -59,6 +64,23 @@ test('a failed write is reported', async () => {
   useCounterStore.setState({ count: 3 });
 
   await waitFor(() => expect(onFailure).toHaveBeenCalledTimes(1));
+  unsubscribe();
+});
+
+test.each([
+  ['an ordinary store', 2, useCounterStore],
+  ['a continuously written store', 1, usePositionStore],
+])('of two failed writes in a row, %s reports %d', async (_description, expectedCount, store) => {
+  const onFailure = jest.fn();
+  const unsubscribe = subscribeToWriteFailures(onFailure);
+
+  for (const count of [1, 2]) {
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    store.setState({ count });
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+
+  expect(onFailure).toHaveBeenCalledTimes(expectedCount);
   unsubscribe();
 });
 

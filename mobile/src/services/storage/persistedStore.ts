@@ -2,12 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
 
-import {
-  defineStorageItem,
-  removeStorageKeys,
-  type StorageItem,
-  type StorageItemDefinition,
-} from './storageItem';
+import { defineStorageItem, removeStorageKeys, type StorageItemDefinition } from './storageItem';
 
 interface StoreLifecycle {
   hydrate(): Promise<void> | void;
@@ -20,6 +15,8 @@ interface PersistedStoreDefinition<State> extends StorageItemDefinition<State> {
   initialState: NoInfer<State>;
   /** For state that is needed to finish the erasure, such as a token that the server still has. */
   isKeptOnErase?: boolean;
+  /** For state such as a playback position: only the first of consecutive failures is reported. */
+  isWrittenContinuously?: boolean;
 }
 
 const storeLifecycles: StoreLifecycle[] = [];
@@ -49,15 +46,25 @@ export function subscribeToWriteFailures(listener: () => void): () => void {
   return () => writeFailureListeners.delete(listener);
 }
 
-function reportWriteFailure(): void {
-  writeFailureListeners.forEach((listener) => listener());
-}
-
 function createPersistStorage<State>(
-  item: StorageItem<State>,
-  initialState: State,
+  definition: PersistedStoreDefinition<State>,
 ): PersistStorage<State> {
-  let previousState = initialState;
+  const item = defineStorageItem(definition);
+  let previousState = definition.initialState;
+  let hasLastWriteFailed = false;
+
+  async function writeState(state: State): Promise<void> {
+    try {
+      await item.write(state);
+      hasLastWriteFailed = false;
+    } catch {
+      if (!hasLastWriteFailed || !definition.isWrittenContinuously) {
+        writeFailureListeners.forEach((listener) => listener());
+      }
+      hasLastWriteFailed = true;
+    }
+  }
+
   return {
     async getItem() {
       const state = await item.read();
@@ -68,7 +75,7 @@ function createPersistStorage<State>(
       // Writing an unchanged state would replace a stored value that this launch could not read.
       if (!shallow(state, previousState)) {
         previousState = state;
-        await item.write(state).catch(reportWriteFailure);
+        await writeState(state);
       }
     },
     removeItem: () => item.remove(),
@@ -76,21 +83,20 @@ function createPersistStorage<State>(
 }
 
 /** Creates a zustand store of plain data that writes every change to its storage key. */
-export function createPersistedStore<State extends object>({
-  initialState,
-  isKeptOnErase = false,
-  ...definition
-}: PersistedStoreDefinition<State>): UseBoundStore<StoreApi<State>> {
+export function createPersistedStore<State extends object>(
+  definition: PersistedStoreDefinition<State>,
+): UseBoundStore<StoreApi<State>> {
+  const { key, initialState, isKeptOnErase } = definition;
   const useStore = create<State>()(
     persist(() => initialState, {
-      name: definition.key,
-      storage: createPersistStorage(defineStorageItem(definition), initialState),
+      name: key,
+      storage: createPersistStorage(definition),
     }),
   );
   registerStore({
     hydrate: () => useStore.persist.rehydrate(),
     reset: () => useStore.setState(initialState, true),
-    keptKey: isKeptOnErase ? definition.key : undefined,
+    keptKey: isKeptOnErase ? key : undefined,
   });
   return useStore;
 }

@@ -134,6 +134,15 @@ test('the end-of-episode timer prevents the next episode', () => {
   expect(getStatus()).toBe('paused');
 });
 
+test('a sleep timer that expires as the episode ends prevents the next episode', () => {
+  setSleepTimer(15);
+  jest.setSystemTime(Date.now() + 15 * 60_000);
+
+  emitEvent('ended');
+
+  expect(getStatus()).toBe('paused');
+});
+
 test('erasing all data stops the player and leaves no progress', async () => {
   emitPosition(60);
 

@@ -54,7 +54,7 @@ function handleTick(player: AudioPlayer): void {
 function handleEpisodeEnd(player: AudioPlayer, item: EpisodeItem): void {
   setState({ positionSeconds: 0 });
   updateEpisodeProgress(item.episode.id, { positionSeconds: 0, isPlayed: true });
-  const shouldSleep = getState().sleepTimer === 'endOfEpisode';
+  const shouldSleep = getState().sleepTimer === 'endOfEpisode' || hasSleepTimerExpired();
   const nextEpisode = findNextEpisode(item, (id) => findEpisodeProgress(id)?.isPlayed ?? false);
 
   if (nextEpisode && !shouldSleep && isActiveStatus(getState().status)) {

@@ -25,6 +25,7 @@ export const usePodcastStore = createPersistedStore({
     progressEntries: v.array(progressSchema),
   }),
   initialState: { rate: 1, progressEntries: [] },
+  isWrittenContinuously: true,
 });
 
 export function findEpisodeProgress(
