@@ -5,7 +5,11 @@ import path from 'node:path';
 import { generate as generateCertificate } from 'selfsigned';
 
 export const MOCK_HOST = '127.0.0.1';
-export const APNS_IDENTITY = { keyId: 'MOCKKEY001', teamId: 'MOCKTEAM01', bundleId: 'gr.fanari.app' };
+export const APNS_IDENTITY = {
+  keyId: 'MOCKKEY001',
+  teamId: 'MOCKTEAM01',
+  bundleId: 'gr.fanari.app',
+};
 export const FCM_IDENTITY = { projectId: 'fanari-mock', clientEmail: 'push@example.com' };
 
 const IP_ADDRESS_NAME_TYPE = 7;
