@@ -48,17 +48,6 @@ export const buildQuake: Builder<'quakes'> = (overrides) => ({
   ...overrides,
 });
 
-export const buildYacht: Builder<'yachts'> = (overrides) => ({
-  id: randomUUID(),
-  name: 'Sea Lavender',
-  photoUrl: null,
-  lengthM: 52,
-  flag: 'Malta',
-  area: 'Sami bay',
-  seenAt: new Date().toISOString(),
-  ...overrides,
-});
-
 export const buildCruiseCall: Builder<'cruise-calls'> = (overrides) => ({
   id: randomUUID(),
   ship: 'Adriatic Pearl',

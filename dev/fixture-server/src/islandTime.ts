@@ -5,7 +5,7 @@ import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 const ISLAND_TIME_ZONE = 'Europe/Athens';
 
 /** `pattern` is a date-fns format, such as "HH:mm". */
-export function formatIslandTime(time: Date | string, pattern: string): string {
+function formatIslandTime(time: Date | string, pattern: string): string {
   return formatInTimeZone(time, ISLAND_TIME_ZONE, pattern);
 }
 

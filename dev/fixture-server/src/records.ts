@@ -40,7 +40,7 @@ export interface RecordByType {
 export type RecordType = keyof RecordByType;
 
 /** The fields that identify a record. A type without any has a single record. */
-export const KEY_FIELDS: Record<RecordType, string[]> = {
+const KEY_FIELDS: Record<RecordType, string[]> = {
   articles: ['id'],
   flights: ['id'],
   quakes: ['id'],

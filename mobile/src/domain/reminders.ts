@@ -4,7 +4,7 @@ import { hasEventEnded, type EventStart } from './events';
 import { toEpochMs, type Instant } from './islandTime';
 
 /** iOS discards pending notifications beyond this count. */
-export const MAX_SCHEDULED_NOTIFICATIONS = 64;
+const MAX_SCHEDULED_NOTIFICATIONS = 64;
 
 /** Holds enough of its event to draw the card and word the notification offline. */
 export interface Reminder {
