@@ -83,6 +83,19 @@ test.describe('with an unsaved edit', () => {
       .toMatchObject({ record: { venue: 'My venue' } });
   });
 
+  test('the input survives a source’s takeover of the record', async ({ page }) => {
+    const storedEvent = await getJson(page.request, EVENT_PATH);
+    await page.route(`**${EVENT_PATH}`, (route) =>
+      route.fulfill({ json: { ...storedEvent, sourceId: 1 } }),
+    );
+
+    // Any write refetches the record.
+    await getButton(page, 'Hide from the app').click();
+
+    await expect(page.getByText('This comes from a source')).toBeVisible();
+    await expect(getField(page, 'Venue')).toHaveValue('My venue');
+  });
+
   test('hiding the record is no conflict', async ({ page }) => {
     await getButton(page, 'Hide from the app').click();
     await expect(getButton(page, 'Show in the app')).toBeVisible();

@@ -41,6 +41,12 @@ test.each([
   expect(describeError(error)).toContain(expectedText);
 });
 
+test('an unknown source option is named', () => {
+  const message = describeFieldError({ code: 'unknown_option', values: { optionName: 'mount' } });
+
+  expect(message).toBe('This format has no option “mount”.');
+});
+
 test('an unknown error code gets the general message', () => {
   expect(describeError(buildRequestError({ code: 'new_code' }))).toBe(en.errors.unknown);
 });

@@ -8,6 +8,7 @@ import { Page } from '../components/layout/Page';
 import { SplitLayout } from '../components/layout/SplitLayout';
 import { RecordForm } from '../components/records/RecordForm';
 import { RecordStatusCard } from '../components/records/RecordStatusCard';
+import { StoredRecordForm } from '../components/records/StoredRecordForm';
 import { Notice } from '../components/ui/Notice';
 import { QueryState } from '../components/ui/QueryState';
 import { RECORD_DEFINITIONS } from '../records/definitions';
@@ -56,12 +57,7 @@ export function RecordPage({ type }: { type: RecordType }): ReactNode {
             isAsideFirst={type === 'articles' || stored.sourceId !== null}
             aside={<RecordStatusCard type={type} stored={stored} />}
           >
-            {/* A read-only form follows its source. An editable one restarts only on a navigation. */}
-            <RecordForm
-              key={stored.sourceId === null ? location.key : stored.version}
-              type={type}
-              stored={stored}
-            />
+            <StoredRecordForm key={location.key} type={type} stored={stored} />
           </SplitLayout>
         )}
       </QueryState>

@@ -19,8 +19,10 @@ export function TopBeachesPage(): ReactNode {
   const { t } = useTranslation();
   const location = useLocation();
   const [parameters, setParameters] = useSearchParams();
-  const [today] = useState(() => getIslandDate(new Date()));
-  const date = iso.date().catch(today).parse(parameters.get('date'));
+  const today = getIslandDate(new Date());
+  // The form keeps its date, and so its input, when island midnight passes.
+  const [defaultDate] = useState(today);
+  const date = iso.date().catch(defaultDate).parse(parameters.get('date'));
   const draftQuery = useQuery({
     queryKey: ['topBeaches', date],
     queryFn: () => getTopBeachesDraft(date),

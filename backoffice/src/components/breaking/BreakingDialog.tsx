@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Send, Users } from 'lucide-react';
-import type { MouseEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,6 +13,7 @@ import { formatDateTime } from '../../i18n/format';
 import { FormError } from '../form/FormError';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { ignoreRepeatedClicks } from '../ui/ignoreRepeatedClicks';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { NotificationPreview } from './NotificationPreview';
@@ -47,13 +48,6 @@ export function BreakingDialog({
   });
   const confirmLabel = t(query.data?.sentAt ? 'breaking.markWithoutAlert' : 'breaking.send');
 
-  /** The second half of the double click that opened the dialog must not send the alert. */
-  function confirmAlert({ detail: clickCount }: MouseEvent): void {
-    if (clickCount <= 1) {
-      confirmation.mutate();
-    }
-  }
-
   return (
     <Dialog title={t('breaking.dialogTitle')} onClose={onClose}>
       <QueryState query={query} isCompact>
@@ -71,7 +65,7 @@ export function BreakingDialog({
           icon={Send}
           disabled={!query.data || confirmation.isSuccess}
           isPending={confirmation.isPending}
-          onClick={confirmAlert}
+          onClick={ignoreRepeatedClicks(() => confirmation.mutate())}
         >
           {confirmation.isSuccess ? t('breaking.marked') : confirmLabel}
         </Button>

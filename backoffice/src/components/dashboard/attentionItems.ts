@@ -11,7 +11,7 @@ export interface AttentionItem {
   tone: Tone;
   title: string;
   message: string;
-  /** The page on which this member can put it right. */
+  /** The page that resolves the item, if the member's role may open it. */
   path?: string;
 }
 

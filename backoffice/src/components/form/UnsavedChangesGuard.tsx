@@ -4,7 +4,7 @@ import { type NavigateOptions, NavigationType, useBeforeUnload, useBlocker } fro
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
-/** Leaves a form without a question, once its record has been saved or deleted. */
+/** Skips the confirmation dialog, once the form's record has been saved or deleted. */
 export const UNGUARDED_NAVIGATION: NavigateOptions = {
   replace: true,
   state: { isUnguarded: true },

@@ -1,4 +1,4 @@
-import { ChevronRight } from 'lucide-react';
+import { ArrowLeft, ChevronRight } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
@@ -24,11 +24,12 @@ export function Page({ title, parent, description, actions, children }: PageProp
             <>
               <Link
                 to={parent.path}
-                className="-ml-1 max-w-[25%] shrink-0 truncate py-3 pl-1 text-secondary hover:text-primary sm:text-base"
+                className="-ml-1 max-w-[25%] shrink-0 truncate p-3 text-secondary hover:text-primary sm:pl-1 sm:pr-0 sm:text-base"
               >
-                {parent.title}
+                <ArrowLeft className="size-5 sm:hidden" />
+                <span className="max-sm:sr-only">{parent.title}</span>
               </Link>
-              <ChevronRight className="size-4 shrink-0 text-secondary" />
+              <ChevronRight className="size-4 shrink-0 text-secondary max-sm:hidden" />
             </>
           )}
           <h1 className="wrap-anywhere -ml-1 line-clamp-2 pl-1 text-base font-bold leading-tight sm:text-xl">

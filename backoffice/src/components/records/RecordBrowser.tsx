@@ -21,6 +21,7 @@ interface RecordBrowserProps {
 export function RecordBrowser({ type, recordSearch, children }: RecordBrowserProps): ReactNode {
   const { t } = useTranslation();
   const { query, search, page, setSearch, setPage } = recordSearch;
+  const { icon, isSingleton } = RECORD_DEFINITIONS[type];
   const emptyState = search ? (
     <EmptyState
       icon={SearchX}
@@ -29,14 +30,14 @@ export function RecordBrowser({ type, recordSearch, children }: RecordBrowserPro
     />
   ) : (
     <EmptyState
-      icon={RECORD_DEFINITIONS[type].icon}
+      icon={icon}
       title={t('records.empty')}
       message={t('records.emptyMessage', { action: t(`recordTypes.${type}.create`) })}
     />
   );
   return (
     <Card isFlush>
-      <SearchInput value={search} onChange={setSearch} />
+      {!isSingleton && <SearchInput value={search} onChange={setSearch} />}
       <QueryState query={query}>
         {({ items, totalCount }) =>
           totalCount === 0 ? (

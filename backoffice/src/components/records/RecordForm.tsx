@@ -53,7 +53,7 @@ export function RecordForm({
 
   return (
     <Form form={form} isReadOnly={isReadOnly}>
-      {isReadOnly && (
+      {Boolean(stored?.sourceId) && (
         <Notice tone="primary" icon={Lock}>
           {t('records.readOnly')}
         </Notice>

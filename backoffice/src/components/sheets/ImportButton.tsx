@@ -7,6 +7,7 @@ import { importSheet, type SheetPreview, type SheetType } from '../../api/genera
 import { useAction } from '../../hooks/useAction';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { ignoreRepeatedClicks } from '../ui/ignoreRepeatedClicks';
 
 export interface PreviewedSheet {
   type: SheetType;
@@ -44,10 +45,15 @@ export function ImportButton({ type, file, preview }: PreviewedSheet): ReactNode
             {t('sheets.alertMessage', { count: preview.newUpcomingEventCount })}
           </p>
           <div className="flex flex-col gap-2">
-            <Button variant="primary" onClick={() => sheetImport.mutate(false)}>
+            <Button
+              variant="primary"
+              onClick={ignoreRepeatedClicks(() => sheetImport.mutate(false))}
+            >
               {t('sheets.importWithoutAlerts')}
             </Button>
-            <Button onClick={() => sheetImport.mutate(true)}>{t('sheets.importWithAlerts')}</Button>
+            <Button onClick={ignoreRepeatedClicks(() => sheetImport.mutate(true))}>
+              {t('sheets.importWithAlerts')}
+            </Button>
             <Button className="border-none" onClick={() => setIsAskingAboutAlerts(false)}>
               {t('common.cancel')}
             </Button>

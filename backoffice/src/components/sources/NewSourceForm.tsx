@@ -6,6 +6,7 @@ import { useNavigate } from 'react-router';
 import {
   createSource,
   previewSourceRecords,
+  type SourceDefinition,
   type SourceFormatUsage,
 } from '../../api/generated/client';
 import { BLANK_OPTIONS, sourceFormSchema } from '../../domain/sourceDefinition';
@@ -35,7 +36,7 @@ export function NewSourceForm({ formats }: { formats: SourceFormatUsage[] }): Re
     },
     sendValues: async (definition) => {
       if (!preview) {
-        setPreview({ ...(await previewSourceRecords(definition)), type: definition.recordType });
+        await loadPreview(definition);
         return;
       }
       await createSource(definition);
@@ -43,7 +44,17 @@ export function NewSourceForm({ formats }: { formats: SourceFormatUsage[] }): Re
       await navigate('/sources', UNGUARDED_NAVIGATION);
     },
   });
-  const { subscribe } = form.methods;
+  const { getValues, subscribe } = form.methods;
+
+  /** Discards the response if a field changed during the request. */
+  async function loadPreview(definition: SourceDefinition): Promise<void> {
+    const submittedValues = JSON.stringify(getValues());
+    const response = await previewSourceRecords(definition);
+    if (JSON.stringify(getValues()) === submittedValues) {
+      setPreview({ ...response, type: definition.recordType });
+    }
+  }
+
   useEffect(
     () =>
       subscribe({

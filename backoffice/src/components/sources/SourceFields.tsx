@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { get, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { SourceDefinition, SourceFormatUsage, SourceStatus } from '../../api/generated/client';
@@ -10,6 +10,7 @@ import { Field } from '../form/Field';
 import { ReadOnlyContext } from '../form/Form';
 import { IntegerInput, TextInput } from '../form/textInputs';
 import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 
 interface SourceFieldsProps {
   formats: SourceFormatUsage[];
@@ -19,6 +20,8 @@ interface SourceFieldsProps {
 export function SourceFields({ formats, editedSource }: SourceFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<SourceDefinition>();
+  const { errors } = useFormState({ control });
+  const optionsErrorMessage: string | undefined = get(errors, 'options.message');
   const [recordType, format] = useWatch({ control, name: ['recordType', 'format'] });
   const optionNames = formats.find((usage) => usage.format === format)?.optionNames ?? [];
   const typeChoices = RECORD_TYPES.map((type) => ({
@@ -100,6 +103,7 @@ export function SourceFields({ formats, editedSource }: SourceFieldsProps): Reac
           />
         )}
       </div>
+      {optionsErrorMessage && <Notice tone="danger">{optionsErrorMessage}</Notice>}
     </Card>
   );
 }

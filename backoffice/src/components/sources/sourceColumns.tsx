@@ -70,7 +70,7 @@ export const SOURCE_COLUMNS: Column<SourceStatus>[] = [
   { labelKey: 'sources.lastError', renderCell: renderLastError },
   {
     labelKey: 'common.actions',
-    holdsMenu: true,
+    hasMenu: true,
     renderCell: (source) => <SourceMenu source={source} />,
   },
 ];

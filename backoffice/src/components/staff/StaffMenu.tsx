@@ -28,7 +28,7 @@ export function StaffMenu({ member }: { member: StaffMember }): ReactNode {
   const otherRole = member.role === 'editor' ? 'administrator' : 'editor';
   const isDeactivated = status === 'deactivated';
 
-  // One slip in this menu would lock the member out, so a colleague has to make the change.
+  // The signed-in member has no menu, so that they cannot revoke their own access by accident.
   if (id === account.id) {
     return <p className="px-2 py-3 text-center text-secondary">{t('staff.you')}</p>;
   }

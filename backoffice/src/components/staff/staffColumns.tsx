@@ -42,7 +42,7 @@ export const STAFF_COLUMNS: Column<StaffMember>[] = [
   },
   {
     labelKey: 'common.actions',
-    holdsMenu: true,
+    hasMenu: true,
     renderCell: (member) => <StaffMenu member={member} />,
   },
 ];

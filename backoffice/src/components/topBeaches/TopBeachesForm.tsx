@@ -32,6 +32,8 @@ interface TopBeachesFormProps {
 export function TopBeachesForm({ date, draft, beaches }: TopBeachesFormProps): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
+  // If a source takes the list over, the form must still guard its unsaved input.
+  const [isReadOnly] = useState(draft.isReadOnly);
   const [defaultValues] = useState({
     version: draft.version,
     entries: buildChoices(draft.entries),
@@ -51,7 +53,7 @@ export function TopBeachesForm({ date, draft, beaches }: TopBeachesFormProps): R
   });
 
   const missingBeachCount = defaultValues.entries.length - beaches.length;
-  if (missingBeachCount > 0 && !draft.isReadOnly) {
+  if (missingBeachCount > 0 && !isReadOnly) {
     return (
       <Card>
         <EmptyState
@@ -67,12 +69,12 @@ export function TopBeachesForm({ date, draft, beaches }: TopBeachesFormProps): R
     );
   }
   return (
-    <Form form={form} isReadOnly={draft.isReadOnly}>
+    <Form form={form} isReadOnly={isReadOnly}>
       <DraftNotice draft={draft} />
       <Card isFlush>
         <RankingList beaches={beaches} />
       </Card>
-      {!draft.isReadOnly && (
+      {!isReadOnly && (
         <SaveBar error={form.error} onOverwrite={form.submitOverConflict}>
           <PublishControls date={date} />
         </SaveBar>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { Dialog, DialogActions } from './Dialog';
+import { ignoreRepeatedClicks } from './ignoreRepeatedClicks';
 
 interface ConfirmDialogProps {
   title: string;
@@ -29,7 +30,7 @@ export function ConfirmDialog({
       <p className="wrap-anywhere text-secondary">{message}</p>
       <DialogActions>
         <Button onClick={onCancel}>{cancelLabel ?? t('common.cancel')}</Button>
-        <Button variant="danger" isPending={isPending} onClick={onConfirm}>
+        <Button variant="danger" isPending={isPending} onClick={ignoreRepeatedClicks(onConfirm)}>
           {confirmLabel}
         </Button>
       </DialogActions>

@@ -9,7 +9,7 @@ const features = tableFeatures({});
 export interface Column<Row> {
   labelKey: ParseKeys;
   /** Hides the label, and puts the cell in the row's corner on a phone. */
-  holdsMenu?: boolean;
+  hasMenu?: boolean;
   renderCell: (row: Row) => ReactNode;
 }
 
@@ -21,8 +21,8 @@ interface TableProps<Row> {
   getRowId?: (row: Row) => string;
 }
 
-function getCellClasses(columnIndex: number, holdsMenu?: boolean): string {
-  if (holdsMenu) {
+function getCellClasses(columnIndex: number, hasMenu?: boolean): string {
+  if (hasMenu) {
     return 'max-md:absolute max-md:right-2 max-md:top-3 md:w-px';
   }
   return columnIndex === 0
@@ -58,13 +58,13 @@ export function Table<Row extends RowData>({
       <table className="w-full text-left max-md:block">
         <thead className="border-b bg-background max-md:hidden">
           <tr>
-            {columns.map(({ labelKey, holdsMenu }) => (
+            {columns.map(({ labelKey, hasMenu }) => (
               <th
                 key={labelKey}
                 scope="col"
                 className="eyebrow p-3 text-secondary first:pl-5 last:pr-5"
               >
-                <span className={clsx(holdsMenu && 'sr-only')}>{t(labelKey)}</span>
+                <span className={clsx(hasMenu && 'sr-only')}>{t(labelKey)}</span>
               </th>
             ))}
           </tr>
@@ -81,7 +81,7 @@ export function Table<Row extends RowData>({
                   data-label={t(columns[index].labelKey)}
                   className={clsx(
                     'md:p-3 md:first:pl-5 md:last:pr-5',
-                    getCellClasses(index, columns[index].holdsMenu),
+                    getCellClasses(index, columns[index].hasMenu),
                   )}
                 >
                   <table.FlexRender cell={cell} />

@@ -17,6 +17,7 @@ export const errors: typeof english.errors = {
   not_found: 'Δεν υπάρχει πια. Ίσως κάποιος το διέγραψε.',
   read_only_record: 'Προέρχεται από πηγή και δεν αλλάζει από εδώ.',
   record_exists: 'Υπάρχει ήδη τέτοια καταχώριση. Ανοίξτε την από τη λίστα για επεξεργασία.',
+  duplicate_id: 'Δύο καταχωρίσεις έχουν το ίδιο id. Αλλάξτε τη μία και δοκιμάστε ξανά.',
   email_taken: 'Αυτή η διεύθυνση έχει ήδη λογαριασμό.',
   not_invited: 'Το μέλος δεν έχει εκκρεμή πρόσκληση.',
   last_administrator: 'Πρέπει να υπάρχει τουλάχιστον ένας ενεργός διαχειριστής.',
@@ -68,5 +69,6 @@ export const fieldErrors: typeof english.fieldErrors = {
   url_has_credentials: 'Η διεύθυνση είναι δημόσια και δεν επιτρέπεται να περιέχει κωδικό.',
   departure_before_arrival: 'Η αναχώρηση είναι πριν από την άφιξη.',
   unsupported_record_type: 'Η μορφή αυτή δεν υποστηρίζει αυτό το περιεχόμενο.',
+  unknown_option: 'Η μορφή αυτή δεν έχει την επιλογή «{{optionName}}».',
   duplicate_beach: 'Η παραλία υπάρχει ήδη στη λίστα.',
 };

@@ -16,6 +16,7 @@ export const errors = {
   not_found: 'This no longer exists. Someone may have deleted it.',
   read_only_record: 'This comes from a source, so it cannot be changed here.',
   record_exists: 'There is already an entry for this. Open it from the list and edit it.',
+  duplicate_id: 'Two entries have the same id. Change one of them and try again.',
   email_taken: 'This address already has an account.',
   not_invited: 'This member has no open invitation.',
   last_administrator: 'There must be at least one active administrator.',
@@ -67,5 +68,6 @@ export const fieldErrors = {
   url_has_credentials: 'Everyone can see this address, so it may not hold a password.',
   departure_before_arrival: 'The departure is before the arrival.',
   unsupported_record_type: 'This format cannot supply this content.',
+  unknown_option: 'This format has no option “{{optionName}}”.',
   duplicate_beach: 'This beach is already in the list.',
 };
