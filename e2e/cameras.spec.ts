@@ -21,7 +21,7 @@ test('the position of a live HLS camera advances', async ({ page }) => {
   await page.goto('/cameras');
   await page.getByRole('button', { name: 'Myrtos, Live' }).click();
   await expect(page.getByLabel('Live view of Myrtos')).toBeVisible();
-  await expect(page.getByText('Connecting…')).toBeHidden();
+  await expect.poll(() => getVideoPosition(page)).toBeGreaterThan(0);
 
   const startPosition = await getVideoPosition(page);
 
