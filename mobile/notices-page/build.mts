@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import { bundlePageFile } from '../scripts/bundlePageFile';
 import { escapeHtml } from '../src/domain/html';
 
 const APP_DIRECTORY = path.dirname(import.meta.dirname);
@@ -88,7 +89,10 @@ const packageNotices = listPackageDirectories().map(readPackageNotice);
 // Several installed versions of one package usually have the same notice.
 const sections = new Set([...textNotices, ...packageNotices].map(renderNotice));
 const template = readFileSync(path.join(import.meta.dirname, 'template.html'), 'utf8');
-const html = template.replace('<!-- notices -->', () => [...sections].join('\n'));
+const script = await bundlePageFile(path.join(import.meta.dirname, 'main.ts'));
+const html = template
+  .replace('<!-- script -->', () => `<script>${script}</script>`)
+  .replace('<!-- notices -->', () => [...sections].join('\n'));
 
 mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
 writeFileSync(OUTPUT_PATH, html);

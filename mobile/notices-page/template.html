@@ -40,12 +40,6 @@
   </head>
   <body>
     <main><!-- notices --></main>
-    <script>
-      window.addEventListener('message', (event) => {
-        for (const [name, value] of Object.entries(JSON.parse(event.data))) {
-          document.documentElement.style.setProperty(`--${name}`, value);
-        }
-      });
-    </script>
+    <!-- script -->
   </body>
 </html>
