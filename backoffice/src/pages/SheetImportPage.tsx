@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { FileSpreadsheet, Upload } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { toast } from 'react-hot-toast';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
 
@@ -13,6 +12,7 @@ import { SheetReview } from '../components/sheets/SheetReview';
 import { DropZone } from '../components/ui/DropZone';
 import { FileButton } from '../components/ui/FileButton';
 import { IconCircle } from '../components/ui/IconCircle';
+import { useFileSizeLimit } from '../hooks/useFileSizeLimit';
 
 const SHEET_TYPES = Object.values(SheetType);
 const MAX_SHEET_MEGABYTES = 5;
@@ -20,14 +20,7 @@ const MAX_SHEET_MEGABYTES = 5;
 function SheetUpload({ type }: { type: SheetType }): ReactNode {
   const { t } = useTranslation();
   const preview = useMutation({ mutationFn: (file: File) => previewSheet(type, { file }) });
-
-  function previewFile(file: File): void {
-    if (file.size > MAX_SHEET_MEGABYTES * 2 ** 20) {
-      toast.error(t('errors.fileTooLarge', { maxMegabytes: MAX_SHEET_MEGABYTES }));
-    } else {
-      preview.mutate(file);
-    }
-  }
+  const previewFile = useFileSizeLimit(MAX_SHEET_MEGABYTES, preview.mutate);
 
   return (
     <>
