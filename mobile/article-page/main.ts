@@ -1,3 +1,4 @@
+import { setStyleProperties } from '../page-shared/styleProperties';
 import type { ArticleMessage } from '../src/components/article/articleMessages';
 
 // Looked up before the story is inserted, because its HTML may use the same ids.
@@ -17,9 +18,7 @@ function renderSections(sections: Record<string, string>): void {
 window.addEventListener('message', ({ data }: MessageEvent<string>) => {
   const { language, styleProperties, sections } = JSON.parse(data) as ArticleMessage;
   document.documentElement.lang = language;
-  for (const [name, value] of Object.entries(styleProperties)) {
-    document.documentElement.style.setProperty(`--${name}`, String(value));
-  }
+  setStyleProperties(styleProperties);
   renderSections(sections);
 });
 

@@ -1,6 +1,5 @@
+import { setStyleProperties } from '../page-shared/styleProperties';
+
 window.addEventListener('message', ({ data }: MessageEvent<string>) => {
-  const styleProperties: Record<string, string | number> = JSON.parse(data);
-  for (const [name, value] of Object.entries(styleProperties)) {
-    document.documentElement.style.setProperty(`--${name}`, String(value));
-  }
+  setStyleProperties(JSON.parse(data));
 });

@@ -1,5 +1,6 @@
 import { canvas, control, geoJSON, layerGroup, map as createMap, polyline } from 'leaflet';
 
+import { setStyleProperties } from '../../page-shared/styleProperties';
 import type { MapCommand, MapEvent, MapScene } from '../../src/components/map/mapMessages';
 import type { Palette } from '../../src/theme/colors';
 import land from '../data/land.geojson';
@@ -41,9 +42,7 @@ function postEvent(event: MapEvent): void {
 }
 
 function applyColors(colors: Palette): void {
-  for (const [name, value] of Object.entries(colors)) {
-    document.documentElement.style.setProperty(`--${name}`, value);
-  }
+  setStyleProperties(colors);
   baseLayers.clearLayers().addLayer(new LandLayer(colors));
 }
 
