@@ -83,3 +83,11 @@ test('one invalid row is named, and prevents the import', async ({ page }) => {
   );
   await expect(page.getByRole('button', { name: /^Import/ })).toBeHidden();
 });
+
+test('a sheet above 5 MB is refused without an upload', async ({ page }) => {
+  await page.route('**/preview', (route) => route.abort());
+
+  await chooseSheet(page, ';'.repeat(5 * 2 ** 20 + 1));
+
+  await expect(page.getByText('This file is larger than 5 MB.')).toBeVisible();
+});
